@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#D4B06A</color>
+</resources>
