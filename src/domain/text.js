@@ -1,0 +1,31 @@
+// With the u flag this range matches only unpaired surrogates, which UTF-8 cannot encode.
+const UNPAIRED_SURROGATES = /[\uD800-\uDFFF]/gu;
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+
+/** Returns the stored form of user text: trimmed, well-formed and NFC-normalized. */
+export function normalizeText(text) {
+  return text.trim().replace(UNPAIRED_SURROGATES, '\uFFFD').normalize('NFC');
+}
+
+/** Counts code points, so a character outside the BMP counts once. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+/** Returns a key for case-insensitive equality. Both conversions are needed to equate ẞ, ß and SS. */
+export function foldCase(text) {
+  return normalizeText(text).toLowerCase().toUpperCase();
+}
+
+function foldCaseAndAccents(text) {
+  return foldCase(text).normalize('NFD').replace(COMBINING_ACCENTS, '');
+}
+
+/** Returns a predicate: whether a text contains every word of `query`, ignoring case and accents. */
+export function createTextMatcher(query) {
+  const words = foldCaseAndAccents(query).split(/\s+/);
+  return text => {
+    const foldedText = foldCaseAndAccents(text);
+    return words.every(word => foldedText.includes(word));
+  };
+}
