@@ -1,0 +1,26 @@
+import { useActions } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { showToast } from '../../utils/toast';
+import ConfirmDialog from '../overlays/ConfirmDialog';
+
+/** `lostData` names what is erased, as the subject of a sentence. */
+export default function EraseDialog({ lostData }) {
+  const { eraseAppData } = useActions();
+  const { fileTransfer } = useServices();
+
+  async function handleConfirm() {
+    await eraseAppData();
+    await fileTransfer.clearExports();
+    showToast('All data erased');
+  }
+
+  return (
+    <ConfirmDialog
+      title="Erase all data?"
+      message={`${lostData} will be removed from this phone. This cannot be undone.`}
+      confirmLabel="Erase"
+      onConfirm={handleConfirm}
+      formatError={() => 'Could not erase everything. Try again.'}
+    />
+  );
+}

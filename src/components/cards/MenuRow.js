@@ -1,0 +1,30 @@
+import { ROW_LAYOUT } from '../../constants/layout';
+import Icon from '../base/Icon';
+import IconTile from '../base/IconTile';
+import Touchable from '../controls/Touchable';
+import RowText from './RowText';
+
+export default function MenuRow({
+  icon,
+  title,
+  subtitle,
+  hasChevron,
+  isDestructive,
+  ...touchableProps
+}) {
+  return (
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      style={ROW_LAYOUT}
+      {...touchableProps}
+    >
+      <IconTile name={icon} isDestructive={isDestructive} />
+      <RowText
+        title={title}
+        titleColor={isDestructive ? 'danger' : 'text'}
+        subtitle={subtitle}
+      />
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../base/AppText';
+
+/** A title above an optional subtitle. Both wrap, so that no label is truncated. */
+export default function RowText({
+  title,
+  titleVariant = 'heading',
+  titleColor,
+  titleRole,
+  subtitle,
+  isOnHeader,
+}) {
+  return (
+    <View style={styles.column}>
+      <AppText
+        role={titleRole}
+        variant={titleVariant}
+        color={isOnHeader ? 'onHeader' : titleColor}
+      >
+        {title}
+      </AppText>
+      {subtitle && (
+        <AppText
+          variant="caption"
+          color={isOnHeader ? 'onHeaderMuted' : 'textSecondary'}
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
+import { useBottomOffsets, usePageStyle } from '../../hooks/useLayout';
+import { useTaskRunner } from '../../hooks/useTaskRunner';
+import { createStyleHook } from '../../hooks/useTheme';
+import { hideToast } from '../../utils/toast';
+import ErrorMessage from '../base/ErrorMessage';
+import Button from '../controls/Button';
+import Screen from '../layout/Screen';
+import ScreenHeader from '../layout/ScreenHeader';
+
+/** Space below the caret for the rest of the field and its error message. */
+const FIELD_CLEARANCE = 56;
+
+/** A scrolling form with Save pinned above the keyboard. A rejection of `onSave` shows above Save. */
+export default function FormScreen({ title, onSave, scrollRef, children }) {
+  const styles = useStyles();
+  const pageStyle = usePageStyle();
+  const { barOffset } = useBottomOffsets();
+  const { runTask, errorMessage } = useTaskRunner();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // An Undo from the previous screen would change the data that this form edits.
+  useEffect(hideToast, []);
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} hasBackButton />
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyle, styles.fields]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: barOffset - SPACING.md }}
+        style={[styles.footer, { paddingBottom: barOffset - SPACING.md }]}
+      >
+        <View
+          style={styles.footerContent}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ErrorMessage message={errorMessage} isBanner />
+          <Button label="Save" onPress={() => runTask(onSave)} />
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  fields: { gap: SPACING.lg, paddingBottom: SPACING.xl },
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  footerContent: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+}));

@@ -1,0 +1,87 @@
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '../../constants/layout';
+import { ANIMATION_DURATION_MS } from '../../constants/motion';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useOverlay } from '../../hooks/useOverlay';
+import { createStyleHook } from '../../hooks/useTheme';
+import AppText from '../base/AppText';
+import IconTile from '../base/IconTile';
+
+/** A centered overlay, shown with openOverlay. The backdrop and the back button dismiss it. */
+export default function Dialog({
+  icon,
+  title,
+  message,
+  isDestructive,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { closeOverlay } = useOverlay();
+  useBackHandler(closeOverlay);
+  useAnnouncement(`${title} ${message}`);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+      onAccessibilityEscape={closeOverlay}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.backdrop,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      <Pressable
+        style={StyleSheet.absoluteFill}
+        onPress={closeOverlay}
+        accessible={false}
+        focusable={false}
+        aria-hidden
+      />
+      <View
+        role="alertdialog"
+        aria-label={title}
+        aria-modal
+        style={styles.dialog}
+      >
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <IconTile name={icon} isLarge isDestructive={isDestructive} />
+          <View style={styles.text}>
+            <AppText role="heading" variant="title" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          </View>
+          {children}
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  backdrop: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 336,
+    marginVertical: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.panel,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.lg, padding: 20 },
+  text: { gap: SPACING.sm },
+}));

@@ -1,0 +1,88 @@
+/** Colors of the header, hero cards, tab bar and toast, which are dark in both themes. */
+const SHARED_COLORS = {
+  transparent: 'transparent',
+  accent: '#D4B06A',
+  onAccent: '#141414',
+  accentBorder: '#D4B06A59',
+  accentHighlight: '#D4B06A1A',
+  accentGradient: ['#F5E7C6', '#D4B06A'],
+  heroGradient: ['#35332F', '#121110'],
+  header: '#141414',
+  headerControl: '#33312E',
+  onHeader: '#FFFFFF',
+  onHeaderMuted: '#B9B4A8',
+  toast: '#2E2E2E',
+  switchTrack: '#7D7666',
+  switchThumb: '#FFFFFF',
+  backdrop: '#00000099',
+  shadow: '#00000040',
+};
+
+export const LIGHT_COLORS = {
+  ...SHARED_COLORS,
+  background: '#FAF3E1',
+  surface: '#FFFFFF',
+  surfaceTint: '#F7EBCA',
+  border: '#EADDB9',
+  inputBorder: '#938A76',
+  swatchBorder: '#00000026',
+  text: '#1A1A2E',
+  textSecondary: '#5F5D5B',
+  accentText: '#7A6020',
+  chartLine: '#7A6020',
+  chartBand: '#F1E5CC',
+  primary: '#1A1A2E',
+  onPrimary: '#F5E7C6',
+  danger: '#991B1B',
+  onDanger: '#FFFFFF',
+  dangerTint: '#FEE2E2',
+  inUseText: '#1E40AF',
+  inUseTint: '#DBEAFE',
+  queuedText: '#4A4742',
+  queuedTint: '#ECE9E2',
+  cardTitleBackground: '#2E2E2E',
+  appBarGradient: ['#262523', '#141414'],
+};
+
+export const DARK_COLORS = {
+  ...SHARED_COLORS,
+  background: '#0F0E0D',
+  surface: '#1E1C19',
+  surfaceTint: '#332C1D',
+  border: '#35312A',
+  inputBorder: '#7D7666',
+  swatchBorder: '#FFFFFF33',
+  text: '#F6F0E0',
+  textSecondary: '#ADA697',
+  accentText: '#D4B06A',
+  chartLine: '#D4B06A',
+  chartBand: '#554831',
+  primary: '#D4B06A',
+  onPrimary: '#141414',
+  danger: '#FCA5A5',
+  onDanger: '#141414',
+  dangerTint: '#3D1D1D',
+  inUseText: '#A9C6FB',
+  inUseTint: '#1C2A45',
+  queuedText: '#D5CFC2',
+  queuedTint: '#33302B',
+  cardTitleBackground: '#2B2823',
+  appBarGradient: ['#262523', '#1B1A18'],
+};
+
+const NAVY = '#1A1A2E';
+const WHITE = '#FFFFFF';
+
+/** Keyed by BatterySet.color. */
+export const LABEL_PALETTE = {
+  red: { name: 'Red', background: '#D93F45', foreground: WHITE },
+  orange: { name: 'Orange', background: '#F2802B', foreground: NAVY },
+  yellow: { name: 'Yellow', background: '#F5C542', foreground: NAVY },
+  green: { name: 'Green', background: '#2F8F5B', foreground: WHITE },
+  teal: { name: 'Teal', background: '#148A86', foreground: WHITE },
+  blue: { name: 'Blue', background: '#3272D3', foreground: WHITE },
+  purple: { name: 'Purple', background: '#8456CE', foreground: WHITE },
+  pink: { name: 'Pink', background: '#EE86BB', foreground: NAVY },
+  white: { name: 'White', background: '#F7F5F0', foreground: NAVY },
+  black: { name: 'Black', background: '#2B2B2E', foreground: WHITE },
+};

@@ -1,0 +1,2 @@
+/** Reanimated skips its animations when the system's Reduce Motion setting is on. */
+export const ANIMATION_DURATION_MS = 200;

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Sends `message` to the screen reader whenever it changes to a non-empty value. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
+    }
+  }, [message]);
+}
