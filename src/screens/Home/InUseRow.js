@@ -1,0 +1,33 @@
+import Pill from '../../components/controls/Pill';
+import { useActionRegion } from '../../hooks/useActionRegion';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSetActions } from '../../hooks/useSetActions';
+import { useToday } from '../../hooks/useToday';
+import { formatAge, formatAgePhrase } from '../../utils/formatDuration';
+import ActionRow from './ActionRow';
+import InUseSheet from './InUseSheet';
+
+export default function InUseRow({ batterySet }) {
+  const trackAction = useActionRegion();
+  const today = useToday();
+  const { openOverlay } = useOverlay();
+  const { enqueueSet } = useSetActions();
+  const { label, locationNote, stateChangedAt } = batterySet;
+  const location = locationNote ?? 'No location';
+
+  return (
+    <ActionRow
+      batterySet={batterySet}
+      subtitle={`${location} · ${formatAge(stateChangedAt, today)}`}
+      accessibleName={`${label}, ${location}, in use ${formatAgePhrase(stateChangedAt, today)}`}
+      onPress={() => openOverlay(<InUseSheet batterySet={batterySet} />)}
+      actions={
+        <Pill
+          label="To charge queue"
+          accessibleName={`To charge queue, ${label}`}
+          onPress={() => trackAction(enqueueSet(batterySet))}
+        />
+      }
+    />
+  );
+}

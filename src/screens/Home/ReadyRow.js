@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import Touchable from '../../components/controls/Touchable';
+import SetSummary from '../../components/sets/SetSummary';
+import UseSheet from '../../components/sets/UseSheet';
+import { ROW_LAYOUT, SPACING } from '../../constants/layout';
+import { useOverlay } from '../../hooks/useOverlay';
+import { createStyleHook } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { formatAge, formatAgePhrase } from '../../utils/formatDuration';
+import { formatSetSize } from '../../utils/formatNumbers';
+
+export default function ReadyRow({ sets, columnCount }) {
+  const styles = useStyles();
+  const today = useToday();
+  const { openOverlay } = useOverlay();
+
+  return (
+    <View style={styles.row}>
+      {sets.map((batterySet, columnIndex) => (
+        <Touchable
+          key={batterySet.id}
+          label={`${batterySet.label}, ${formatSetSize(batterySet)}, ready ${formatAgePhrase(batterySet.stateChangedAt, today)}`}
+          onPress={() =>
+            openOverlay(<UseSheet batterySet={batterySet} hasDetailsLink />)
+          }
+          style={[
+            { width: `${100 / columnCount}%` },
+            columnIndex < columnCount - 1 && styles.leadingColumn,
+          ]}
+        >
+          <SetSummary
+            batterySet={batterySet}
+            subtitle={`${formatSetSize(batterySet)} · ${formatAge(batterySet.stateChangedAt, today)}`}
+            style={styles.summary}
+          />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  row: { flexDirection: 'row' },
+  leadingColumn: { borderRightWidth: 1, borderColor: colors.border },
+  summary: { ...ROW_LAYOUT, flexGrow: 1, paddingRight: SPACING.xs },
+}));
