@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import ActionRegion from './src/components/layout/ActionRegion';
 import OverlayHost from './src/components/overlays/OverlayHost';
 import ToastHost from './src/components/overlays/ToastHost';
 import ServicesProvider from './src/components/ServicesProvider';
@@ -24,8 +25,10 @@ export default function App({ services }) {
             <ErrorBoundary>
               <ThemedNavigationContainer>
                 <OverlayHost>
-                  <RootNavigator />
-                  <ToastHost />
+                  <ActionRegion>
+                    <RootNavigator />
+                    <ToastHost />
+                  </ActionRegion>
                 </OverlayHost>
               </ThemedNavigationContainer>
             </ErrorBoundary>

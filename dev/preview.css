@@ -63,12 +63,24 @@ body > div[style*='safe-area-inset'] {
 #phone textarea {
   min-width: 0;
   outline: none;
+  scroll-margin: 56px 0;
 }
 #phone textarea {
   field-sizing: content;
 }
 #phone * {
   scrollbar-width: none;
+}
+
+/* Yoga has no automatic minimum width, so a long word wraps on the phone. */
+:where(#phone [dir]) {
+  min-width: 0;
+}
+
+/* A browser scrolls a hidden-overflow container to reveal a control of a sheet that is still opening. */
+#phone [role='dialog'] > div,
+#phone [role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
 }
 
 /* The gesture library disables touch scrolling on a chart in browsers only. */

@@ -12,9 +12,9 @@ const MIN_REGULAR_WIDTH = 340;
 const TOAST_CLEARANCE = 68;
 
 /** Whether a narrow window or large text calls for single-column layouts. */
-export function useIsCompact() {
+export function useIsCompact(minWidth = MIN_REGULAR_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < MIN_REGULAR_WIDTH;
+  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < minWidth;
 }
 
 /** Returns distances from the window's bottom edge. */

@@ -1,6 +1,8 @@
 // Each function takes timestamps as ISO strings, milliseconds or Dates, and formats in local time.
 import moment from 'moment';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function convertToMoment(timestamp) {
   // Passing a Date bypasses moment's slow string parser.
   return moment(new Date(timestamp));
@@ -10,13 +12,14 @@ export function formatDate(timestamp, pattern = 'MMM D, YYYY') {
   return convertToMoment(timestamp).format(pattern);
 }
 
-/** Omits the year when it equals the year of `referenceTime`. */
-export function formatShortDate(timestamp, referenceTime) {
-  const isSameYear = convertToMoment(timestamp).isSame(
-    convertToMoment(referenceTime),
-    'year',
+/** Omits the year for a date within the last ten months. The result does not break across lines. */
+export function formatRecentDate(timestamp, today) {
+  const monthCount = Math.abs(
+    convertToMoment(today).diff(convertToMoment(timestamp), 'months'),
   );
-  return isSameYear ? formatDate(timestamp, 'MMM D') : formatDate(timestamp);
+  const date =
+    monthCount < 10 ? formatDate(timestamp, 'MMM D') : formatDate(timestamp);
+  return date.replace(/ /g, NO_BREAK_SPACE);
 }
 
 function isSameDay(left, right) {
@@ -24,9 +27,15 @@ function isSameDay(left, right) {
 }
 
 export function formatDateRange(startTime, endTime) {
-  return isSameDay(startTime, endTime)
-    ? formatDate(endTime)
-    : `${formatShortDate(startTime, endTime)} to ${formatDate(endTime)}`;
+  if (isSameDay(startTime, endTime)) {
+    return formatDate(endTime);
+  }
+  const isSameYear =
+    formatDate(startTime, 'YYYY') === formatDate(endTime, 'YYYY');
+  const startDate = isSameYear
+    ? formatDate(startTime, 'MMM D')
+    : formatDate(startTime);
+  return `${startDate} to ${formatDate(endTime)}`;
 }
 
 /** Follows the locale's 12- or 24-hour clock. */

@@ -28,9 +28,8 @@ export default function ErrorMessage({ message, isBanner }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   banner: {
-    alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.input,

@@ -8,6 +8,7 @@ export default function MenuRow({
   icon,
   title,
   subtitle,
+  maxSubtitleLines,
   hasChevron,
   isDestructive,
   ...touchableProps
@@ -23,6 +24,7 @@ export default function MenuRow({
         title={title}
         titleColor={isDestructive ? 'danger' : 'text'}
         subtitle={subtitle}
+        maxSubtitleLines={maxSubtitleLines}
       />
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </Touchable>

@@ -8,6 +8,7 @@ export default function RowText({
   titleColor,
   titleRole,
   subtitle,
+  maxSubtitleLines,
   isOnHeader,
 }) {
   return (
@@ -22,6 +23,7 @@ export default function RowText({
       {subtitle && (
         <AppText
           variant="caption"
+          numberOfLines={maxSubtitleLines}
           color={isOnHeader ? 'onHeaderMuted' : 'textSecondary'}
         >
           {subtitle}

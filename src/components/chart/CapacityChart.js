@@ -46,7 +46,7 @@ export default function CapacityChart({
           No readings yet
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
-          If your charger shows mAh, add the readings to a charge.
+          Add your charger’s mAh to a charge.
         </AppText>
       </View>
     );

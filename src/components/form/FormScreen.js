@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { get } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -17,16 +18,34 @@ import ScreenHeader from '../layout/ScreenHeader';
 /** Space below the caret for the rest of the field and its error message. */
 const FIELD_CLEARANCE = 56;
 
-/** A scrolling form with Save pinned above the keyboard. A rejection of `onSave` shows above Save. */
-export default function FormScreen({ title, onSave, scrollRef, children }) {
+/**
+ * A react-hook-form `form` with Save pinned above the keyboard. `fieldNames` lists the fields
+ * that can be invalid, top to bottom. A rejection of `onSubmit` shows above Save.
+ */
+export default function FormScreen({
+  title,
+  form,
+  fieldNames,
+  onSubmit,
+  children,
+}) {
   const styles = useStyles();
   const pageStyle = usePageStyle();
   const { barOffset } = useBottomOffsets();
   const { runTask, errorMessage } = useTaskRunner();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef(null);
 
   // An Undo from the previous screen would change the data that this form edits.
   useEffect(hideToast, []);
+
+  function revealFirstError(errors) {
+    const errorIndex = fieldNames.findIndex(name => get(errors, name));
+    form.setFocus(fieldNames[errorIndex]);
+    if (errorIndex === 0) {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
+  }
 
   return (
     <Screen>
@@ -48,7 +67,12 @@ export default function FormScreen({ title, onSave, scrollRef, children }) {
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >
           <ErrorMessage message={errorMessage} isBanner />
-          <Button label="Save" onPress={() => runTask(onSave)} />
+          <Button
+            label="Save"
+            onPress={() =>
+              runTask(form.handleSubmit(onSubmit, revealFirstError))
+            }
+          />
         </View>
       </KeyboardStickyView>
     </Screen>

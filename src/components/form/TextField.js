@@ -62,6 +62,7 @@ export default function TextField({
           onChangeText={field.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
           selectionColor={colors.accent}
           style={styles.input}

@@ -6,8 +6,8 @@ import { showActionErrorToast } from '../../utils/toast';
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
- * Encloses one-tap actions. A failed action shows a toast. A successful one moves
- * other controls under the finger, so the region briefly ignores touches.
+ * Encloses one-tap actions. A failed action shows a toast. A successful one can move
+ * another row or Undo under the finger, so the region ignores the second tap of a double tap.
  */
 export default function ActionRegion({ children }) {
   const [isLocked, setIsLocked] = useState(false);

@@ -2,21 +2,27 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useLayout';
 
-/** Places `accessory` beside `children`, or below them, indented by `indent`, in a compact layout. */
+const MIN_ROW_WIDTH = 300;
+
+/**
+ * Places `accessory` beside `children`. With large text, or with `isContentWide`,
+ * it goes below them, indented by `indent`.
+ */
 export default function AdaptiveRow({
   accessory,
   indent = 0,
+  isContentWide,
   style,
   children,
 }) {
-  const isCompact = useIsCompact();
+  const isStacked = useIsCompact(MIN_ROW_WIDTH) || isContentWide;
   return (
-    <View style={[isCompact ? styles.column : styles.row, style]}>
-      <View style={!isCompact && styles.content}>{children}</View>
+    <View style={[isStacked ? styles.column : styles.row, style]}>
+      <View style={!isStacked && styles.content}>{children}</View>
       <View
         style={[
           styles.accessory,
-          isCompact && [styles.stackedAccessory, { marginLeft: indent }],
+          isStacked && [styles.stackedAccessory, { marginLeft: indent }],
         ]}
       >
         {accessory}

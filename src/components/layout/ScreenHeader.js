@@ -55,8 +55,9 @@ const styles = StyleSheet.create({
   titleRow: {
     minHeight: MIN_HEIGHTS.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
   },
   pageTitle: { flex: 1 },
   tabTitle: { flexGrow: 1 },

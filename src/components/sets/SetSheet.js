@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { CHIP_SIZES, SPACING } from '../../constants/layout';
+import { hasLongText } from '../../utils/textLength';
 import Pill from '../controls/Pill';
 import AdaptiveRow from '../layout/AdaptiveRow';
 import Sheet from '../overlays/Sheet';
@@ -28,6 +29,7 @@ export default function SetSheet({
         accessory={
           hasDetailsLink && <Pill label="Details" onPress={handleDetails} />
         }
+        isContentWide={hasLongText(batterySet)}
         indent={CHIP_SIZES.card + SPACING.md}
         style={styles.header}
       >

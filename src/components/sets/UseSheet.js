@@ -64,6 +64,7 @@ export default function UseSheet({ batterySet, hasDetailsLink }) {
         form={form}
         name="locationNote"
         label="Where is it going?"
+        placeholder="Such as Kitchen remote"
         isOptional
         maxCharacters={MAX_TEXT_LENGTHS.locationNote}
         InputComponent={BottomSheetTextInput}

@@ -3,6 +3,8 @@ import Touchable from '../../components/controls/Touchable';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import SetSummary from '../../components/sets/SetSummary';
 import { CHIP_SIZES, ROW_LAYOUT, SPACING } from '../../constants/layout';
+import { useIsCompact } from '../../hooks/useLayout';
+import { hasLongText } from '../../utils/textLength';
 
 /** A pressable set summary with its `actions` as separate controls. */
 export default function ActionRow({
@@ -12,9 +14,11 @@ export default function ActionRow({
   onPress,
   actions,
 }) {
+  const isCompact = useIsCompact();
   return (
     <AdaptiveRow
       accessory={actions}
+      isContentWide={isCompact || hasLongText(batterySet)}
       indent={CHIP_SIZES.row + 2 * SPACING.md}
       style={styles.row}
     >

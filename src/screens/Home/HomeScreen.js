@@ -1,5 +1,4 @@
 import { useMemo, useRef } from 'react';
-import ActionRegion from '../../components/layout/ActionRegion';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import { getRotation } from '../../domain/queries/rotation';
@@ -33,9 +32,7 @@ export default function HomeScreen() {
           />
         }
       />
-      <ActionRegion>
-        <RotationList ref={listRef} rotation={rotation} />
-      </ActionRegion>
+      <RotationList ref={listRef} rotation={rotation} />
     </Screen>
   );
 }

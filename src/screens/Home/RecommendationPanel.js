@@ -4,9 +4,8 @@ import HeaderPanel from '../../components/layout/HeaderPanel';
 import { HEADER_OVERLAP, SPACING } from '../../constants/layout';
 import { getRecommendedSets } from '../../domain/queries/rotation';
 import { useIsCompact } from '../../hooks/useLayout';
+import { hasLongText } from '../../utils/textLength';
 import UseNextCard from './UseNextCard';
-
-const MAX_HALF_WIDTH_LABEL_LENGTH = 10;
 
 function RecommendationPanel({ rotation }) {
   const isCompact = useIsCompact();
@@ -18,9 +17,7 @@ function RecommendationPanel({ rotation }) {
   const isSideBySide =
     !isCompact &&
     recommendedSets.length > 1 &&
-    recommendedSets.every(
-      ({ label }) => label.length <= MAX_HALF_WIDTH_LABEL_LENGTH,
-    );
+    !recommendedSets.some(hasLongText);
 
   return (
     <HeaderPanel>

@@ -25,9 +25,8 @@ export default function SectionCounts({ rotation, onSelect }) {
             <AppText
               variant="caption"
               color="onHeaderMuted"
-              isCentered
+
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              style={styles.label}
             >
               {label}
             </AppText>
@@ -39,9 +38,8 @@ export default function SectionCounts({ rotation, onSelect }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  row: { flexShrink: 1, flexDirection: 'row' },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   count: {
-    flexShrink: 1,
     minHeight: MIN_HEIGHTS.iconButton,
     minWidth: MIN_HEIGHTS.iconButton,
     flexDirection: 'row',
@@ -55,5 +53,4 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: 1,
     backgroundColor: colors.onHeaderMuted,
   },
-  label: { flexShrink: 1 },
 }));

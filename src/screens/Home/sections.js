@@ -1,3 +1,5 @@
+import { hasLongText } from '../../utils/textLength';
+
 /** Home's sections in display order. `state` is a key of getRotation's result. */
 export const SECTIONS = [
   {
@@ -23,13 +25,8 @@ export const SECTIONS = [
   },
 ];
 
-const MAX_GRID_LABEL_LENGTH = 12;
-
 function buildReadyRows(sets, isCompact) {
-  const fitsGrid =
-    !isCompact &&
-    sets.length > 1 &&
-    sets.every(({ label }) => label.length <= MAX_GRID_LABEL_LENGTH);
+  const fitsGrid = !isCompact && sets.length > 1 && !sets.some(hasLongText);
   const columnCount = fitsGrid ? 2 : 1;
   return Array.from(
     { length: Math.ceil(sets.length / columnCount) },

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Badge from '../../components/base/Badge';
 import Card from '../../components/cards/Card';
@@ -9,33 +8,28 @@ import SetSummary from '../../components/sets/SetSummary';
 import { CHIP_SIZES, SPACING } from '../../constants/layout';
 import { MAX_TEXT_LENGTHS } from '../../domain/model';
 import { formatSetSize } from '../../utils/formatNumbers';
+import { hasLongText } from '../../utils/textLength';
 import ChargedAtField from './ChargedAtField';
 import ReadingsCard from './ReadingsCard';
 
 /** `onSubmit` receives the validated { chargedAt, mahByCell, note }. */
 export default function ChargeForm({ title, chargeForm, onSubmit, children }) {
   const { form, batterySet, hasSavedReadings, position } = chargeForm;
-  const scrollRef = useRef(null);
-
-  function revealFirstError(errors) {
-    if (errors.chargedAt) {
-      scrollRef.current.scrollTo({ y: 0 });
-    } else if (errors.mahByCell) {
-      form.setFocus(`mahByCell.${errors.mahByCell.findIndex(Boolean)}`);
-    } else {
-      form.setFocus('note');
-    }
-  }
+  const cellFieldNames = position.previousMahByCell.map(
+    (_, offset) => `mahByCell.${offset}`,
+  );
 
   return (
     <FormScreen
       title={title}
-      scrollRef={scrollRef}
-      onSave={form.handleSubmit(onSubmit, revealFirstError)}
+      form={form}
+      fieldNames={['chargedAt', ...cellFieldNames, 'note']}
+      onSubmit={onSubmit}
     >
       <Card style={styles.setCard}>
         <AdaptiveRow
           accessory={<Badge label={`Cycle ${position.cycleNumber}`} />}
+          isContentWide={hasLongText(batterySet)}
           indent={CHIP_SIZES.card + SPACING.md}
         >
           <SetSummary

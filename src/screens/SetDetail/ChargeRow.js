@@ -13,6 +13,7 @@ export default function ChargeRow({ charge }) {
       icon={stats ? 'gauge' : 'lightning-bolt-outline'}
       title={formatDate(chargedAt)}
       subtitle={note ? `${readingsText} · ${note}` : readingsText}
+      maxSubtitleLines={2}
       hasChevron
       onPress={() =>
         navigation.navigate('EditCharge', { setId, chargeEventId: id })

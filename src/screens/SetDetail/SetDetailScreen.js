@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import IconButton from '../../components/controls/IconButton';
-import ActionRegion from '../../components/layout/ActionRegion';
 import Screen from '../../components/layout/Screen';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import { CONTENT_COLUMN, SPACING } from '../../constants/layout';
@@ -37,25 +36,20 @@ export default function SetDetailScreen({ route, navigation }) {
           />
         }
       />
-      <ActionRegion>
-        <ScrollView contentContainerStyle={{ paddingBottom: scrollPadding }}>
-          <SummaryPanel batterySet={batterySet} />
-          <View style={styles.cards}>
-            <StatsGrid batterySet={batterySet} stats={stats} />
-            <AverageChartCard
-              charges={charges}
-              ratedMah={batterySet.ratedMah}
-            />
-            <CellsCard
-              batterySet={batterySet}
-              measuredCharge={stats.measuredCharge}
-            />
-            <ChargesCard setId={setId} charges={charges} />
-            <UsageCard setId={setId} />
-            <ManagementCard batterySet={batterySet} />
-          </View>
-        </ScrollView>
-      </ActionRegion>
+      <ScrollView contentContainerStyle={{ paddingBottom: scrollPadding }}>
+        <SummaryPanel batterySet={batterySet} />
+        <View style={styles.cards}>
+          <StatsGrid batterySet={batterySet} stats={stats} />
+          <AverageChartCard charges={charges} ratedMah={batterySet.ratedMah} />
+          <CellsCard
+            batterySet={batterySet}
+            measuredCharge={stats.measuredCharge}
+          />
+          <ChargesCard setId={setId} charges={charges} />
+          <UsageCard setId={setId} />
+          <ManagementCard batterySet={batterySet} />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

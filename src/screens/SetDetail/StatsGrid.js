@@ -1,6 +1,6 @@
 import Grid from '../../components/layout/Grid';
 import { useToday } from '../../hooks/useToday';
-import { formatShortDate } from '../../utils/formatDates';
+import { formatRecentDate } from '../../utils/formatDates';
 import { formatCellCoverage, formatPercent } from '../../utils/formatNumbers';
 import StatCard from './StatCard';
 
@@ -16,7 +16,7 @@ export default function StatsGrid({ batterySet, stats }) {
     spreadPercent,
   } = stats;
   const averageSource = measuredCharge
-    ? `${formatCellCoverage(measuredCharge.readings.length, batterySet.cellCount)} · ${formatShortDate(measuredCharge.chargedAt, today)}`
+    ? `${formatCellCoverage(measuredCharge.readings.length, batterySet.cellCount)} · ${formatRecentDate(measuredCharge.chargedAt, today)}`
     : 'Not measured';
 
   return (
@@ -26,7 +26,7 @@ export default function StatsGrid({ batterySet, stats }) {
         value={cycleCount}
         caption={
           lastChargedAt
-            ? `Last charged ${formatShortDate(lastChargedAt, today)}`
+            ? `Last charged ${formatRecentDate(lastChargedAt, today)}`
             : 'Not charged yet'
         }
       />

@@ -9,16 +9,14 @@ import { useIsCompact } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { formatAgePhrase } from '../../utils/formatDuration';
 import { formatSetSize } from '../../utils/formatNumbers';
+import { hasLongText } from '../../utils/textLength';
 import StateActions from './StateActions';
-
-const MAX_DISPLAY_LABEL_LENGTH = 12;
 
 export default function SummaryPanel({ batterySet }) {
   const today = useToday();
-  const isCompact = useIsCompact();
-  const { label, brand, ratedMah, locationNote, stateChangedAt, retired } =
-    batterySet;
-  const subtitle = [formatSetSize(batterySet), brand, `${ratedMah} mAh`]
+  const isStacked = useIsCompact() || hasLongText(batterySet);
+  const { brand, ratedMah, locationNote, stateChangedAt, retired } = batterySet;
+  const subtitle = [formatSetSize(batterySet), brand, `${ratedMah}\u00A0mAh`]
     .filter(Boolean)
     .join(' · ');
   const location = locationNote && !retired && (
@@ -32,9 +30,7 @@ export default function SummaryPanel({ batterySet }) {
       <SetSummary
         batterySet={batterySet}
         chipSize={CHIP_SIZES.header}
-        titleVariant={
-          label.length <= MAX_DISPLAY_LABEL_LENGTH ? 'display' : 'title'
-        }
+        titleVariant={hasLongText(batterySet) ? 'title' : 'display'}
         titleRole="heading"
         subtitle={subtitle}
         isOnHeader
@@ -43,14 +39,14 @@ export default function SummaryPanel({ batterySet }) {
       <HeroCard>
         <View style={styles.stateRow}>
           <StateBadge batterySet={batterySet} />
-          <View style={styles.location}>{!isCompact && location}</View>
+          <View style={styles.location}>{!isStacked && location}</View>
           <AppText variant="caption" color="onHeaderMuted" style={styles.age}>
             {retired
               ? 'Hidden from Home'
               : formatAgePhrase(stateChangedAt, today)}
           </AppText>
         </View>
-        {isCompact && location}
+        {isStacked && location}
         <StateActions batterySet={batterySet} />
       </HeroCard>
     </HeaderPanel>

@@ -24,10 +24,7 @@ export default function CellCountField({ form, isLocked }) {
   }
 
   return (
-    <Field
-      label="Cell count"
-      hint={isLocked && 'Locked, because this set has readings.'}
-    >
+    <Field label="Cell count" hint={isLocked && 'Locked: it has readings.'}>
       <InputFrame style={styles.stepper}>
         <IconButton
           icon="minus"

@@ -24,6 +24,7 @@ export default function LabelField({ form }) {
         name="label"
         nextName="brand"
         label="Label"
+        placeholder="Such as A1"
         maxCharacters={MAX_TEXT_LENGTHS.label}
         autoCorrect={false}
         style={styles.field}

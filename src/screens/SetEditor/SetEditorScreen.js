@@ -47,7 +47,9 @@ export default function SetEditorScreen({ route }) {
   return (
     <FormScreen
       title={editedSet ? 'Edit set' : 'New set'}
-      onSave={form.handleSubmit(editedSet ? saveEditedSet : saveNewSet)}
+      form={form}
+      fieldNames={['label', 'brand', 'ratedMah']}
+      onSubmit={editedSet ? saveEditedSet : saveNewSet}
     >
       <LabelField form={form} />
       <Grid>

@@ -9,10 +9,22 @@ import SetSummary from '../../components/sets/SetSummary';
 import StateBadge, { getStateLabel } from '../../components/sets/StateBadge';
 import { CHIP_SIZES, ROW_LAYOUT, SPACING } from '../../constants/layout';
 import { formatCount, formatSetSize } from '../../utils/formatNumbers';
+import { hasLongText } from '../../utils/textLength';
 
-function SetRow({ batterySet }) {
+/** During a search, a second line shows the other fields that the query is matched against. */
+function formatSubtitle(batterySet, isSearchResult) {
+  const summary = `${formatSetSize(batterySet)} · ${formatCount(batterySet.cycleCount, 'cycle')}`;
+  const searchedFields = [batterySet.brand, batterySet.locationNote]
+    .filter(Boolean)
+    .join(' · ');
+  return isSearchResult && searchedFields
+    ? `${summary}\n${searchedFields}`
+    : summary;
+}
+
+function SetRow({ batterySet, isSearchResult }) {
   const navigation = useNavigation();
-  const subtitle = `${formatSetSize(batterySet)} · ${formatCount(batterySet.cycleCount, 'cycle')}`;
+  const subtitle = formatSubtitle(batterySet, isSearchResult);
 
   return (
     <Touchable
@@ -23,6 +35,7 @@ function SetRow({ batterySet }) {
       <Card style={styles.card}>
         <AdaptiveRow
           accessory={<StateBadge batterySet={batterySet} />}
+          isContentWide={hasLongText(batterySet)}
           indent={CHIP_SIZES.row + SPACING.md}
           style={styles.content}
         >

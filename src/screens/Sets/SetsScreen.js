@@ -50,7 +50,9 @@ function FilteredSets({ sets, defaultSizeFilter }) {
       ) : (
         <FlatList
           data={matchingSets}
-          renderItem={({ item }) => <SetRow batterySet={item} />}
+          renderItem={({ item }) => (
+            <SetRow batterySet={item} isSearchResult={filters.query !== ''} />
+          )}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           windowSize={5}
