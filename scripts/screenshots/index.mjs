@@ -1,7 +1,7 @@
 // Usage: npm run screenshots -- [--only <name pattern>] [--variant <name>]...
 import { parseArgs } from 'node:util';
 import { runWithPreview } from '../support/preview.mjs';
-import { STATES } from './states.mjs';
+import { runSteps, STATES } from './states.mjs';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_WAIT_MS = 700;
@@ -43,9 +43,7 @@ async function captureState(
     `/?${new URLSearchParams({ fontScale, ...(scenario && { scenario }) })}`,
   );
   await page.locator('#phone svg').first().waitFor();
-  for (const [action, ...actionArguments] of steps) {
-    await action(page, ...actionArguments);
-  }
+  await runSteps(page, steps);
   if (stateName.endsWith('.full')) {
     await expandViewport(page);
   }

@@ -31,6 +31,12 @@ function pickDate(page, text) {
   return page.getByLabel('Date and time').fill(text);
 }
 
+export async function runSteps(page, steps) {
+  for (const [action, ...actionArguments] of steps) {
+    await action(page, ...actionArguments);
+  }
+}
+
 export const STATES = [
   ['launch-loading', 'loading'],
   ['launch-previous-file', 'previous-file'],

@@ -1,0 +1,33 @@
+import { expect } from '@playwright/test';
+import { runSteps, STATES } from '../../scripts/screenshots/states.mjs';
+import { openApp, test } from './fixtures.mjs';
+
+const AUDITED_STATES =
+  /^(home-toast|home-no-sets|sheet-use|sheet-swap|sets-search|editor-new|detail-in-use|charge-readings|cell|settings|settings-import|launch-recovery)$/;
+const CONTROL_SELECTOR =
+  '#phone :is([tabindex="0"], button, input, textarea):not([aria-hidden=true], [aria-hidden=true] *)';
+
+function listControls(page) {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(elements =>
+    elements.map(element => ({
+      name: element.ariaLabel,
+      size: Math.min(element.offsetWidth, element.offsetHeight),
+    })),
+  );
+}
+
+for (const [stateName, scenario, ...steps] of STATES.filter(([name]) =>
+  AUDITED_STATES.test(name),
+)) {
+  test(`every control of ${stateName} is a named touch target of at least 44 points`, async ({
+    page,
+  }) => {
+    await openApp(page, scenario);
+    await runSteps(page, steps);
+    await page.locator(CONTROL_SELECTOR).first().waitFor();
+
+    const controls = await listControls(page);
+
+    expect(controls.filter(({ name, size }) => !name || size < 44)).toEqual([]);
+  });
+}
