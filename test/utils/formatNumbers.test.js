@@ -1,0 +1,25 @@
+import {
+  formatCount,
+  formatPercent,
+  formatSignedNumber,
+} from '../../src/utils/formatNumbers';
+
+test.each([
+  [0, '0 cycles'],
+  [1, '1 cycle'],
+  [1200, '1200 cycles'],
+])('formatCount shows %i as "%s"', (count, expectedText) => {
+  expect(formatCount(count, 'cycle')).toBe(expectedText);
+});
+
+test.each([
+  [30, '+30'],
+  [-20, '−20'],
+  [0, '0'],
+])('formatSignedNumber shows %i as "%s"', (value, expectedText) => {
+  expect(formatSignedNumber(value)).toBe(expectedText);
+});
+
+test('formatPercent always shows one decimal', () => {
+  expect(formatPercent(96)).toBe('96.0 %');
+});
