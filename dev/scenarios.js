@@ -4,9 +4,7 @@ import {
   DEMO_SETS,
   EDGE_CASE_SETS,
   EXTREME_SETS,
-  LARGE_SET_COUNT,
   listBulkSets,
-  USUAL_SET_COUNT,
 } from './sampleData/specifications';
 import { browserFileTransfer } from './standIns/browserFileTransfer';
 import { createVolatileStorage } from './standIns/previewStorage';
@@ -28,10 +26,10 @@ const createPendingPromise = () => new Promise(() => {});
 const SCENARIOS = {
   demo: () => ({ storage: createSampleStorage(DEMO_SETS) }),
   usual: () => ({
-    storage: createSampleStorage(listBulkSets(USUAL_SET_COUNT)),
+    storage: createSampleStorage(listBulkSets('usual')),
   }),
   large: () => ({
-    storage: createSampleStorage(listBulkSets(LARGE_SET_COUNT)),
+    storage: createSampleStorage(listBulkSets('large')),
   }),
   extreme: () => ({ storage: createSampleStorage(EXTREME_SETS) }),
   'edge-cases': () => ({ storage: createSampleStorage(EDGE_CASE_SETS) }),

@@ -165,12 +165,11 @@ export const EDGE_CASE_SETS = [
   { label: 'Some cells', color: 'white', retired: true },
 ];
 
-export const USUAL_SET_COUNT = 30;
-export const LARGE_SET_COUNT = 300;
+const BULK_SET_COUNTS = { usual: 30, large: 300 };
 
 /** Each set has 50 charges, 52 readings and 150 to 152 state logs. */
-export function listBulkSets(setCount) {
-  return Array.from({ length: setCount }, (_, index) => ({
+export function listBulkSets(dataSize) {
+  return Array.from({ length: BULK_SET_COUNTS[dataSize] }, (_, index) => ({
     ...(index % 4 === 3 && AAA),
     label: `A${index + 1}`,
     color: LABEL_COLORS[index % LABEL_COLORS.length],
