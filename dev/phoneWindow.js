@@ -14,14 +14,14 @@ function scaleTextStyles(fontScale) {
 
 /** Makes Dimensions report the size of `phoneElement`, and emulates the system's text size setting. */
 export function emulatePhoneWindow(phoneElement, fontScale) {
-  const getBrowserDimensions = Dimensions.get;
-  Dimensions.get = name =>
-    Object.assign(getBrowserDimensions(name), {
+  const adjustDimensions = () =>
+    Object.assign(Dimensions.get('window'), {
       width: phoneElement.clientWidth,
       height: phoneElement.clientHeight,
       fontScale,
     });
   // This listener runs first, so later listeners receive the adjusted object.
-  Dimensions.addEventListener('change', () => Dimensions.get('window'));
+  Dimensions.addEventListener('change', adjustDimensions);
+  adjustDimensions();
   scaleTextStyles(fontScale);
 }

@@ -1,5 +1,8 @@
 const ZONED_TIMESTAMP =
   /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(?:Z|([+-](?:[01]\d|2[0-3]))(?::?([0-5]\d))?)$/;
+// toISOString() format with a day that its month has in every year.
+const NORMALIZED_TIMESTAMP =
+  /^\d{4}-(?!02-29|02-3|(0[469]|11)-31)(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const FOUR_DIGIT_YEAR = /^\d{4}-/;
 
 /**
@@ -7,6 +10,10 @@ const FOUR_DIGIT_YEAR = /^\d{4}-/;
  * Returns null for other text and for an impossible date.
  */
 export function normalizeTimestamp(text) {
+  // Date conversion of every stored timestamp would take half of the load time.
+  if (NORMALIZED_TIMESTAMP.test(text)) {
+    return text;
+  }
   const match = ZONED_TIMESTAMP.exec(text);
   if (!match) {
     return null;

@@ -31,3 +31,20 @@ test.each([
 ])('normalizeTimestamp refuses %s', text => {
   expect(normalizeTimestamp(text)).toBeNull();
 });
+
+test.each([
+  [2027, 365],
+  [2028, 366],
+])(
+  'of all month and day numbers in %i, exactly %i are accepted',
+  (year, expectedCount) => {
+    const numbers = Array.from({ length: 40 }, (_, number) =>
+      String(number).padStart(2, '0'),
+    );
+    const texts = numbers.flatMap(month =>
+      numbers.map(day => `${year}-${month}-${day}T00:00:00.000Z`),
+    );
+
+    expect(texts.filter(normalizeTimestamp)).toHaveLength(expectedCount);
+  },
+);

@@ -5,6 +5,7 @@ import SetSummary from '../../components/sets/SetSummary';
 import { CHIP_SIZES, ROW_LAYOUT, SPACING } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useLayout';
 import { hasLongText } from '../../utils/textLength';
+import RowEntrance from './RowEntrance';
 
 /** A pressable set summary with its `actions` as separate controls. */
 export default function ActionRow({
@@ -16,20 +17,22 @@ export default function ActionRow({
 }) {
   const isCompact = useIsCompact();
   return (
-    <AdaptiveRow
-      accessory={actions}
-      isContentWide={isCompact || hasLongText(batterySet)}
-      indent={CHIP_SIZES.row + 2 * SPACING.md}
-      style={styles.row}
-    >
-      <Touchable label={accessibleName} onPress={onPress}>
-        <SetSummary
-          batterySet={batterySet}
-          subtitle={subtitle}
-          style={styles.summary}
-        />
-      </Touchable>
-    </AdaptiveRow>
+    <RowEntrance>
+      <AdaptiveRow
+        accessory={actions}
+        isContentWide={isCompact || hasLongText(batterySet)}
+        indent={CHIP_SIZES.row + 2 * SPACING.md}
+        style={styles.row}
+      >
+        <Touchable label={accessibleName} onPress={onPress}>
+          <SetSummary
+            batterySet={batterySet}
+            subtitle={subtitle}
+            style={styles.summary}
+          />
+        </Touchable>
+      </AdaptiveRow>
+    </RowEntrance>
   );
 }
 

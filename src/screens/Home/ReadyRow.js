@@ -8,6 +8,7 @@ import { createStyleHook } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { formatAge, formatAgePhrase } from '../../utils/formatDuration';
 import { formatSetSize } from '../../utils/formatNumbers';
+import RowEntrance from './RowEntrance';
 
 export default function ReadyRow({ sets, columnCount }) {
   const styles = useStyles();
@@ -28,11 +29,13 @@ export default function ReadyRow({ sets, columnCount }) {
             columnIndex < columnCount - 1 && styles.leadingColumn,
           ]}
         >
-          <SetSummary
-            batterySet={batterySet}
-            subtitle={`${formatSetSize(batterySet)} · ${formatAge(batterySet.stateChangedAt, today)}`}
-            style={styles.summary}
-          />
+          <RowEntrance>
+            <SetSummary
+              batterySet={batterySet}
+              subtitle={`${formatSetSize(batterySet)} · ${formatAge(batterySet.stateChangedAt, today)}`}
+              style={styles.summary}
+            />
+          </RowEntrance>
         </Touchable>
       ))}
     </View>
@@ -42,5 +45,5 @@ export default function ReadyRow({ sets, columnCount }) {
 const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row' },
   leadingColumn: { borderRightWidth: 1, borderColor: colors.border },
-  summary: { ...ROW_LAYOUT, flexGrow: 1, paddingRight: SPACING.xs },
+  summary: { ...ROW_LAYOUT, paddingRight: SPACING.xs },
 }));

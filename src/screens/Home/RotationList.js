@@ -9,6 +9,13 @@ import { useIndexScroller } from './useIndexScroller';
 
 const ROW_TRANSITION = LinearTransition.duration(ANIMATION_DURATION_MS);
 
+/** Every displaced row runs its own transition, which makes an action slow in a longer list. */
+const MAX_TRANSITION_ITEM_COUNT = 16;
+
+function renderItem({ item }) {
+  return <RotationListItem item={item} />;
+}
+
 /** `ref` exposes scrollToSection(section). */
 export default function RotationList({ ref, rotation }) {
   const isCompact = useIsCompact();
@@ -27,9 +34,12 @@ export default function RotationList({ ref, rotation }) {
   return (
     <Animated.FlatList
       data={items}
-      renderItem={({ item }) => <RotationListItem item={item} />}
+      renderItem={renderItem}
+      strictMode
       ListHeaderComponent={<RecommendationPanel rotation={rotation} />}
-      itemLayoutAnimation={ROW_TRANSITION}
+      itemLayoutAnimation={
+        items.length <= MAX_TRANSITION_ITEM_COUNT ? ROW_TRANSITION : undefined
+      }
       skipEnteringExitingAnimations
       initialNumToRender={12}
       windowSize={5}

@@ -46,7 +46,6 @@ function buildRows({ state, emptyMessage }, sets, isCompact) {
   if (state === 'ready') {
     return buildReadyRows(sets, isCompact);
   }
-  // The key omits the state, so a row that joins the queue animates to its new position.
   return sets.map(batterySet => ({
     key: `set:${batterySet.id}`,
     type: state,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Icon from '../../components/base/Icon';
@@ -47,7 +48,7 @@ function SetRow({ batterySet, isSearchResult }) {
   );
 }
 
-export default memo(SetRow);
+export default memo(SetRow, isDeepEqual);
 
 const styles = StyleSheet.create({
   row: { marginBottom: SPACING.sm },
