@@ -70,6 +70,7 @@ body > div[style*='safe-area-inset'] {
 }
 #phone * {
   scrollbar-width: none;
+  scroll-padding: 0 16px;
 }
 
 /* Yoga has no automatic minimum width, so a long word wraps on the phone. */

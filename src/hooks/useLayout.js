@@ -9,12 +9,23 @@ import {
 } from '../constants/layout';
 
 const MIN_REGULAR_WIDTH = 340;
+const MIN_ROW_WIDTH = 300;
 const TOAST_CLEARANCE = 68;
 
-/** Whether a narrow window or large text calls for single-column layouts. */
-export function useIsCompact(minWidth = MIN_REGULAR_WIDTH) {
+/** Returns the content width in units of the user's text size. */
+function useEffectiveWidth() {
   const { width, fontScale } = useWindowDimensions();
-  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < minWidth;
+  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale;
+}
+
+/** Whether a narrow window or large text calls for single-column layouts. */
+export function useIsCompact() {
+  return useEffectiveWidth() < MIN_REGULAR_WIDTH;
+}
+
+/** Whether even a badge or a small control no longer fits beside a row's text. */
+export function useIsRowStacked() {
+  return useEffectiveWidth() < MIN_ROW_WIDTH;
 }
 
 /** Returns distances from the window's bottom edge. */

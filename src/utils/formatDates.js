@@ -1,7 +1,6 @@
 // Each function takes timestamps as ISO strings, milliseconds or Dates, and formats in local time.
 import moment from 'moment';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { NO_BREAK_SPACE } from './formatNumbers';
 
 function convertToMoment(timestamp) {
   // Passing a Date bypasses moment's slow string parser.

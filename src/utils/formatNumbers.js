@@ -1,4 +1,5 @@
 export const MISSING_VALUE = '—';
+export const NO_BREAK_SPACE = '\u00A0';
 
 /** Returns "1 cycle" or "2 cycles". `noun` must have a regular plural. */
 export function formatCount(count, noun) {
@@ -7,7 +8,11 @@ export function formatCount(count, noun) {
 
 /** `percent` is already rounded to one decimal by computePercent. */
 export function formatPercent(percent) {
-  return `${percent.toFixed(1)} %`;
+  return `${percent.toFixed(1)}${NO_BREAK_SPACE}%`;
+}
+
+export function formatMah(mah) {
+  return `${mah}${NO_BREAK_SPACE}mAh`;
 }
 
 export function formatSignedNumber(value) {

@@ -138,7 +138,7 @@ test.describe('after queuing the used set A1', () => {
 
     await expect(
       page.getByLabel(/^(Latest average|Of rated|Spread),/),
-    ).toHaveText([/1920mAh/, /96\.0%/, /130mAh6\.8 %/]);
+    ).toHaveText([/1920mAh/, /96\.0%/, /130mAh6\.8\s%/]);
   });
 
   test('a reading of 7000 is blocked with a range message', async ({

@@ -21,5 +21,5 @@ test.each([
 });
 
 test('formatPercent always shows one decimal', () => {
-  expect(formatPercent(96)).toBe('96.0 %');
+  expect(formatPercent(96)).toBe('96.0\u00A0%');
 });

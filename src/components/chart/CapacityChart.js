@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { formatDate, formatDateRange } from '../../utils/formatDates';
+import { formatMah } from '../../utils/formatNumbers';
 import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
 import { CHART_HEIGHT, computeChartGeometry } from './chartGeometry';
@@ -13,9 +14,9 @@ function formatSummary(seriesLabel, points, ratedMah) {
   const last = points.at(-1);
   const values =
     points.length === 1
-      ? `${last.mah} mAh`
-      : `${points.length} points from ${first.mah} to ${last.mah} mAh`;
-  return `${seriesLabel} chart: ${values}, ${formatDateRange(first.chargedAt, last.chargedAt)}, rated ${ratedMah} mAh.`;
+      ? formatMah(last.mah)
+      : `${points.length} points from ${first.mah} to ${formatMah(last.mah)}`;
+  return `${seriesLabel} chart: ${values}, ${formatDateRange(first.chargedAt, last.chargedAt)}, rated ${formatMah(ratedMah)}.`;
 }
 
 /**
@@ -58,7 +59,7 @@ export default function CapacityChart({
   return (
     <View style={styles.chart}>
       <View style={styles.readout}>
-        <AppText variant="heading">{`${selectedPoint.mah} mAh`}</AppText>
+        <AppText variant="heading">{formatMah(selectedPoint.mah)}</AppText>
         <AppText
           variant="caption"
           color="textSecondary"

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { createStyleHook } from '../../hooks/useTheme';
+import { formatMah } from '../../utils/formatNumbers';
 import AppText from '../base/AppText';
 
 function LegendEntry({ label, children }) {
@@ -27,7 +28,7 @@ export default function ChartLegend({ seriesLabel, hasBand, ratedMah }) {
           <View style={styles.band} />
         </LegendEntry>
       )}
-      <LegendEntry label={`Rated ${ratedMah} mAh`}>
+      <LegendEntry label={`Rated ${formatMah(ratedMah)}`}>
         <View style={styles.dash} />
         <View style={styles.dash} />
       </LegendEntry>

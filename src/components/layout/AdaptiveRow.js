@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useLayout';
-
-const MIN_ROW_WIDTH = 300;
+import { useIsRowStacked } from '../../hooks/useLayout';
 
 /**
  * Places `accessory` beside `children`. With large text, or with `isContentWide`,
@@ -15,7 +13,7 @@ export default function AdaptiveRow({
   style,
   children,
 }) {
-  const isStacked = useIsCompact(MIN_ROW_WIDTH) || isContentWide;
+  const isStacked = useIsRowStacked() || isContentWide;
   return (
     <View style={[isStacked ? styles.column : styles.row, style]}>
       <View style={!isStacked && styles.content}>{children}</View>

@@ -5,8 +5,8 @@ import {
   useIsCompact,
   usePageStyle,
 } from '../../hooks/useLayout';
-import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
+import MessageText from '../base/MessageText';
 import RotationIllustration from '../base/RotationIllustration';
 
 /**
@@ -40,15 +40,8 @@ export default function MessagePage({
         ) : (
           <RotationIllustration size={illustrationSize} />
         )}
-        <View style={styles.group}>
-          <AppText role="heading" variant="title" isCentered>
-            {title}
-          </AppText>
-          <AppText color="textSecondary" isCentered>
-            {message}
-          </AppText>
-        </View>
-        <View style={styles.group}>{children}</View>
+        <MessageText title={title} message={message} />
+        <View style={styles.actions}>{children}</View>
       </View>
     </ScrollView>
   );
@@ -63,5 +56,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingVertical: SPACING.md,
   },
-  group: { gap: SPACING.sm },
+  actions: { gap: SPACING.sm },
 });

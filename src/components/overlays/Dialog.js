@@ -7,8 +7,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createStyleHook } from '../../hooks/useTheme';
-import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
+import MessageText from '../base/MessageText';
 
 /** A centered overlay, shown with openOverlay. The backdrop and the back button dismiss it. */
 export default function Dialog({
@@ -49,14 +49,7 @@ export default function Dialog({
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <IconTile name={icon} isLarge isDestructive={isDestructive} />
-          <View style={styles.text}>
-            <AppText role="heading" variant="title" isCentered>
-              {title}
-            </AppText>
-            <AppText color="textSecondary" isCentered>
-              {message}
-            </AppText>
-          </View>
+          <MessageText title={title} message={message} />
           {children}
         </ScrollView>
       </View>
@@ -83,5 +76,4 @@ const useStyles = createStyleHook(colors => ({
     overflow: 'hidden',
   },
   content: { gap: SPACING.lg, padding: 20 },
-  text: { gap: SPACING.sm },
 }));

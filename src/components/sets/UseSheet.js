@@ -64,7 +64,7 @@ export default function UseSheet({ batterySet, hasDetailsLink }) {
         form={form}
         name="locationNote"
         label="Where is it going?"
-        placeholder="Such as Kitchen remote"
+        placeholder="Such as Wall clock"
         isOptional
         maxCharacters={MAX_TEXT_LENGTHS.locationNote}
         InputComponent={BottomSheetTextInput}

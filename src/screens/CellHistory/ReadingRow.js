@@ -6,6 +6,7 @@ import { ROW_LAYOUT, SPACING } from '../../constants/layout';
 import { useActions } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import { formatDate } from '../../utils/formatDates';
+import { formatMah } from '../../utils/formatNumbers';
 import { showUndoToast } from '../../utils/toast';
 import ReadingSheet from './ReadingSheet';
 
@@ -23,7 +24,7 @@ export default function ReadingRow({ reading, detail }) {
     openOverlay(
       <ConfirmDialog
         title="Delete this reading?"
-        message={`The reading of ${reading.mah} mAh from ${date} will be removed. Its charge still counts as a cycle.`}
+        message={`The reading of ${formatMah(reading.mah)} from ${date} will be removed. Its charge still counts as a cycle.`}
         confirmLabel="Delete"
         onConfirm={deleteReading}
       />,
@@ -32,7 +33,10 @@ export default function ReadingRow({ reading, detail }) {
 
   return (
     <View style={styles.row}>
-      <RowText title={`${reading.mah} mAh`} subtitle={`${date} · ${detail}`} />
+      <RowText
+        title={formatMah(reading.mah)}
+        subtitle={`${date} · ${detail}`}
+      />
       <IconButton
         icon="pencil-outline"
         variant="muted"

@@ -7,7 +7,7 @@ import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import SetSummary from '../../components/sets/SetSummary';
 import { CHIP_SIZES, SPACING } from '../../constants/layout';
 import { MAX_TEXT_LENGTHS } from '../../domain/model';
-import { formatSetSize } from '../../utils/formatNumbers';
+import { formatMah, formatSetSize } from '../../utils/formatNumbers';
 import { hasLongText } from '../../utils/textLength';
 import ChargedAtField from './ChargedAtField';
 import ReadingsCard from './ReadingsCard';
@@ -35,7 +35,7 @@ export default function ChargeForm({ title, chargeForm, onSubmit, children }) {
           <SetSummary
             batterySet={batterySet}
             chipSize={CHIP_SIZES.card}
-            subtitle={`${formatSetSize(batterySet)} · rated ${batterySet.ratedMah} mAh`}
+            subtitle={`${formatSetSize(batterySet)} · rated ${formatMah(batterySet.ratedMah)}`}
           />
         </AdaptiveRow>
       </Card>

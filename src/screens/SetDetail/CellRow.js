@@ -4,7 +4,11 @@ import Icon from '../../components/base/Icon';
 import Touchable from '../../components/controls/Touchable';
 import { MIN_HEIGHTS, SPACING } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useLayout';
-import { formatSignedNumber, MISSING_VALUE } from '../../utils/formatNumbers';
+import {
+  formatMah,
+  formatSignedNumber,
+  MISSING_VALUE,
+} from '../../utils/formatNumbers';
 import DifferenceBar from './DifferenceBar';
 
 /** Minimum widths at font scale 1. They align the bars of all rows. */
@@ -19,7 +23,7 @@ export default function CellRow({ cell, scaleMah, onPress }) {
   const { cellIndex, mah, differenceMah } = cell;
   const hasReading = mah !== null;
   const spokenValue = hasReading
-    ? `${mah} mAh, ${formatSignedNumber(differenceMah)} from average`
+    ? `${formatMah(mah)}, ${formatSignedNumber(differenceMah)} from average`
     : 'no reading';
 
   const difference = hasReading && (
@@ -55,7 +59,7 @@ export default function CellRow({ cell, scaleMah, onPress }) {
           isTabular
           style={[styles.number, getColumnStyle('reading')]}
         >
-          {hasReading ? `${mah} mAh` : MISSING_VALUE}
+          {hasReading ? formatMah(mah) : MISSING_VALUE}
         </AppText>
         <Icon name="chevron-right" color="textSecondary" />
       </View>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import MenuRow from '../../components/cards/MenuRow';
 import { formatDate } from '../../utils/formatDates';
+import { formatMah } from '../../utils/formatNumbers';
 
 export default function ChargeRow({ charge }) {
   const navigation = useNavigation();
   const { id, setId, chargedAt, note, stats } = charge;
   const readingsText = stats
-    ? `Average ${stats.averageMah} mAh`
+    ? `Average ${formatMah(stats.averageMah)}`
     : 'No readings';
   return (
     <MenuRow

@@ -1,7 +1,11 @@
 import Grid from '../../components/layout/Grid';
 import { useToday } from '../../hooks/useToday';
 import { formatRecentDate } from '../../utils/formatDates';
-import { formatCellCoverage, formatPercent } from '../../utils/formatNumbers';
+import {
+  formatCellCoverage,
+  formatMah,
+  formatPercent,
+} from '../../utils/formatNumbers';
 import StatCard from './StatCard';
 
 export default function StatsGrid({ batterySet, stats }) {
@@ -40,7 +44,7 @@ export default function StatsGrid({ batterySet, stats }) {
         title="Of rated"
         value={ratedPercent?.toFixed(1) ?? null}
         unit="%"
-        caption={`Rated ${batterySet.ratedMah} mAh`}
+        caption={`Rated ${formatMah(batterySet.ratedMah)}`}
       />
       <StatCard
         title="Spread"

@@ -8,7 +8,7 @@ import { CHIP_SIZES, SPACING } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { formatAgePhrase } from '../../utils/formatDuration';
-import { formatSetSize } from '../../utils/formatNumbers';
+import { formatMah, formatSetSize } from '../../utils/formatNumbers';
 import { hasLongText } from '../../utils/textLength';
 import StateActions from './StateActions';
 
@@ -16,7 +16,7 @@ export default function SummaryPanel({ batterySet }) {
   const today = useToday();
   const isStacked = useIsCompact() || hasLongText(batterySet);
   const { brand, ratedMah, locationNote, stateChangedAt, retired } = batterySet;
-  const subtitle = [formatSetSize(batterySet), brand, `${ratedMah}\u00A0mAh`]
+  const subtitle = [formatSetSize(batterySet), brand, formatMah(ratedMah)]
     .filter(Boolean)
     .join(' · ');
   const location = locationNote && !retired && (

@@ -9,11 +9,13 @@ import SizeFilter from '../../components/sets/SizeFilter';
 import { SPACING } from '../../constants/layout';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useIsRowStacked } from '../../hooks/useLayout';
 import SearchInput from './SearchInput';
 
 /** `onChange` receives the changed entries of `filters`. */
 export default function SetsHeader({ filters, onChange }) {
   const navigation = useNavigation();
+  const isRowStacked = useIsRowStacked();
   const isFocused = useIsFocused();
   const [isSearching, setIsSearching] = useState(false);
 
@@ -50,7 +52,7 @@ export default function SetsHeader({ filters, onChange }) {
 
   return (
     <ScreenHeader title={isSearching ? null : 'Sets'} actions={actions}>
-      <View style={styles.filterRow}>
+      <View style={[styles.filterRow, isRowStacked && styles.wrapping]}>
         <SizeFilter
           label="Size filter"
           value={filters.sizeFilter}
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: SPACING.xs,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   retiredSwitch: { flexShrink: 1 },
   retiredLabel: { flexShrink: 1, textAlign: 'right' },
 });
