@@ -68,3 +68,7 @@ test.each([
     expect(listRowLabels()).toHaveLength(expectedCount);
   },
 );
+
+test('the size chips do not grow, which in Yoga would push "Show retired" off the screen', () => {
+  expect(getControl('AAA')).not.toHaveStyle({ flexGrow: 1 });
+});

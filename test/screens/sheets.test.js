@@ -72,6 +72,12 @@ describe('the Use sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  test('closes through the accessible Close control', async () => {
+    await pressControls('Close');
+
+    expect(screen.getByRole('heading', { name: 'Rotacell' })).toBeOnTheScreen();
+  });
+
   test('hides Home from screen readers', () => {
     expect(screen.queryByRole('heading', { name: 'Rotacell' })).toBeNull();
   });

@@ -84,3 +84,10 @@ test.each([
     expect(screen.queryAllByText('Undo')).toHaveLength(expectedCount);
   },
 );
+
+test('Undo keeps a touch that the swipe handler of the toast requests', async () => {
+  await renderApp(buildActionCaseData());
+  await pressControls('Mark Queued charged');
+
+  expect(getControl('Undo').props.onResponderTerminationRequest()).toBe(false);
+});

@@ -44,7 +44,7 @@ export default function Dialog({
       <View
         role="alertdialog"
         aria-label={title}
-        aria-modal
+        accessibilityViewIsModal
         style={styles.dialog}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>

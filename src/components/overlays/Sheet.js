@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBottomOffsets } from '../../hooks/useLayout';
 import { createStyleHook } from '../../hooks/useTheme';
+import Touchable from '../controls/Touchable';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -49,9 +50,19 @@ export default function Sheet({ controller, title, children }) {
         disappearsOnIndex={-1}
         opacity={0.6}
         onPress={closeSheet}
-        accessibilityLabel="Close"
-        accessibilityHint="Closes the sheet"
-      />
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        accessibilityHint=""
+      >
+        {/* The backdrop has only a gesture, which a screen reader cannot activate. */}
+        <Touchable
+          label="Close"
+          onPress={closeSheet}
+          onAccessibilityTap={closeSheet}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
     ),
     [closeSheet],
   );
@@ -60,7 +71,7 @@ export default function Sheet({ controller, title, children }) {
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={closeSheet}
       style={StyleSheet.absoluteFill}
     >

@@ -42,6 +42,8 @@ export default function ToastCard({ message, isError, isUndoable }) {
           <Touchable
             label="Undo"
             onPress={handleUndo}
+            // The toast's swipe handler would take over a tap that moves 2 points.
+            cancelable={false}
             style={styles.undoButton}
           >
             <AppText variant="label" color="accent">

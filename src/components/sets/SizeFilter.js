@@ -19,7 +19,7 @@ export default function SizeFilter({
           isSelected={sizeFilter === value}
           isOnHeader={isOnHeader}
           onPress={() => onChange(sizeFilter)}
-          style={styles.pill}
+          style={!isOnHeader && styles.growingPill}
         />
       ))}
     </View>
@@ -28,5 +28,6 @@ export default function SizeFilter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  pill: { flexGrow: 1 },
+  // Unlike CSS, Yoga stretches a row with growing children over its siblings.
+  growingPill: { flexGrow: 1 },
 });
