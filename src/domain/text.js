@@ -12,9 +12,9 @@ export function countCharacters(text) {
   return Array.from(text).length;
 }
 
-/** Returns a key for case-insensitive equality. Both conversions are needed to equate ẞ, ß and SS. */
+/** Returns a comparison key that ignores case and spacing. Both conversions are needed to equate ẞ, ß and SS. */
 export function foldCase(text) {
-  return normalizeText(text).toLowerCase().toUpperCase();
+  return normalizeText(text).replace(/\s+/g, ' ').toLowerCase().toUpperCase();
 }
 
 function foldCaseAndAccents(text) {
@@ -23,7 +23,7 @@ function foldCaseAndAccents(text) {
 
 /** Returns a predicate: whether a text contains every word of `query`, ignoring case and accents. */
 export function createTextMatcher(query) {
-  const words = foldCaseAndAccents(query).split(/\s+/);
+  const words = foldCaseAndAccents(query).split(' ');
   return text => {
     const foldedText = foldCaseAndAccents(text);
     return words.every(word => foldedText.includes(word));

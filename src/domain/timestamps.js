@@ -14,7 +14,8 @@ export function normalizeTimestamp(text) {
   if (NORMALIZED_TIMESTAMP.test(text)) {
     return text;
   }
-  const match = ZONED_TIMESTAMP.exec(text);
+  // RFC 3339 allows a space instead of T, and lowercase letters.
+  const match = ZONED_TIMESTAMP.exec(text.toUpperCase().replace(' ', 'T'));
   if (!match) {
     return null;
   }

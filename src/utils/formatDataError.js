@@ -1,4 +1,13 @@
 import { MAX_BACKUP_MEGABYTES } from '../domain/backup/jsonFormat';
+import {
+  BATTERY_SIZES,
+  CELL_COUNT_RANGE,
+  LABEL_COLORS,
+  MAX_TEXT_LENGTHS,
+  RATED_MAH_RANGE,
+  READING_MAH_RANGE,
+  SET_STATES,
+} from '../domain/model';
 
 const MAX_QUOTED_LENGTH = 40;
 const RECORD_NAMES = {
@@ -8,6 +17,35 @@ const RECORD_NAMES = {
   stateLogs: 'History entry',
 };
 const TIMESTAMP_FIELD = /^at$|At$/;
+
+const RANGES = {
+  cellCount: CELL_COUNT_RANGE,
+  cellIndex: CELL_COUNT_RANGE,
+  ratedMah: RATED_MAH_RANGE,
+  mah: READING_MAH_RANGE,
+};
+const OPTIONS = {
+  size: BATTERY_SIZES,
+  color: LABEL_COLORS,
+  state: SET_STATES,
+  fromState: SET_STATES,
+  toState: SET_STATES,
+};
+
+function formatRequirement(field) {
+  if (field in RANGES) {
+    return `It needs a whole number from ${RANGES[field].min} to ${RANGES[field].max}.`;
+  }
+  if (field in OPTIONS) {
+    return `It needs one of ${OPTIONS[field].join(', ')}.`;
+  }
+  if (field in MAX_TEXT_LENGTHS) {
+    return `It needs text of up to ${MAX_TEXT_LENGTHS[field]} characters.`;
+  }
+  return TIMESTAMP_FIELD.test(field)
+    ? 'It needs a real date and time with a time zone.'
+    : '';
+}
 
 function formatRecordName({ collection, index }) {
   return collection === 'preferences'
@@ -30,10 +68,7 @@ function formatInvalidValue(details) {
     return `${formatRecordName(details)} is not a record.`;
   }
   const valueText = value === undefined ? '' : `: ${formatValue(value)}`;
-  const hint = TIMESTAMP_FIELD.test(field)
-    ? ' It needs a real date and time with a time zone.'
-    : '';
-  return `${formatRecordName(details)} has an invalid “${field}”${valueText}.${hint}`;
+  return `${formatRecordName(details)} has an invalid “${field}”${valueText}. ${formatRequirement(field)}`.trim();
 }
 
 /** Keyed by InvalidDataError.code. */

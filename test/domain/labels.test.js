@@ -17,6 +17,7 @@ test.each([
   ['A1', 'a1', true],
   ['Küche', 'KÜCHE ', true],
   ['Küche', 'Ku\u0308che', true],
+  ['Spare pair', 'Spare\u00A0 pair', true],
   ['Straße', 'STRASSE', true],
   ['Küche', 'Kuche', false],
   ['A1', 'A01', false],

@@ -74,7 +74,7 @@ describe('with an invalid backup', () => {
 
   test.each([
     'Backup file is not valid; nothing was changed.',
-    'Reading 2 has an invalid “mah”: 7000.',
+    'Reading 2 has an invalid “mah”: 7000. It needs a whole number from 1 to 6000.',
   ])('the dialog says "%s"', expectedText => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

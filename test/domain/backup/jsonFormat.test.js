@@ -126,9 +126,21 @@ describe('import refuses', () => {
       { cellIndex: 1 },
       'Reading 4 repeats a cell within one charge.',
     ],
-    ['readings', { mah: 7000 }, 'Reading 4 has an invalid “mah”: 7000.'],
-    ['readings', { mah: 1900.5 }, 'Reading 4 has an invalid “mah”: 1900.5.'],
-    ['readings', { mah: '1900' }, 'Reading 4 has an invalid “mah”: “1900”.'],
+    [
+      'readings',
+      { mah: 7000 },
+      'Reading 4 has an invalid “mah”: 7000. It needs a whole number from 1 to 6000.',
+    ],
+    [
+      'readings',
+      { mah: 1900.5 },
+      'Reading 4 has an invalid “mah”: 1900.5. It needs a whole number from 1 to 6000.',
+    ],
+    [
+      'readings',
+      { mah: '1900' },
+      'Reading 4 has an invalid “mah”: “1900”. It needs a whole number from 1 to 6000.',
+    ],
     ['readings', { id: '' }, 'Reading 4 has an invalid “id”: “”.'],
     [
       'sets',
@@ -136,8 +148,16 @@ describe('import refuses', () => {
       'Two sets that are not retired have the label “a1”.',
     ],
     ['sets', { label: undefined }, 'Set 3 has no “label”.'],
-    ['sets', { label: ['A1'] }, 'Set 3 has an invalid “label”.'],
-    ['sets', { color: 'mauve' }, 'Set 3 has an invalid “color”: “mauve”.'],
+    [
+      'sets',
+      { label: ['A1'] },
+      'Set 3 has an invalid “label”. It needs text of up to 20 characters.',
+    ],
+    [
+      'sets',
+      { size: 'C' },
+      'Set 3 has an invalid “size”: “C”. It needs one of AA, AAA.',
+    ],
     [
       'chargeEvents',
       { chargedAt: '2026-02-30T10:00:00Z' },
