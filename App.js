@@ -5,7 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import ActionRegion from './src/components/layout/ActionRegion';
+import DoubleTapGuard from './src/components/controls/DoubleTapGuard';
 import OverlayHost from './src/components/overlays/OverlayHost';
 import ToastHost from './src/components/overlays/ToastHost';
 import ServicesProvider from './src/components/ServicesProvider';
@@ -22,16 +22,16 @@ export default function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesProvider services={services}>
-            <ErrorBoundary>
-              <ThemedNavigationContainer>
-                <OverlayHost>
-                  <ActionRegion>
+            <DoubleTapGuard>
+              <ErrorBoundary>
+                <ThemedNavigationContainer>
+                  <OverlayHost>
                     <RootNavigator />
                     <ToastHost />
-                  </ActionRegion>
-                </OverlayHost>
-              </ThemedNavigationContainer>
-            </ErrorBoundary>
+                  </OverlayHost>
+                </ThemedNavigationContainer>
+              </ErrorBoundary>
+            </DoubleTapGuard>
           </ServicesProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -84,6 +84,11 @@ body > div[style*='safe-area-inset'] {
   overflow: clip !important;
 }
 
+/* In a browser, pageX is relative to the page instead of the app's root view. */
+#double-tap-guard {
+  position: fixed;
+}
+
 /* The gesture library disables touch scrolling on a chart in browsers only. */
 #phone [role='img'] * {
   touch-action: pan-y !important;

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { buildAppDataWithSets } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { fillFields, getControl, pressControls } from '../support/userActions';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildAppData, buildAppDataWithSets } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import {
@@ -76,6 +77,16 @@ describe('the Use sheet', () => {
     await pressControls('Close');
 
     expect(screen.getByRole('heading', { name: 'Rotacell' })).toBeOnTheScreen();
+  });
+
+  test('keeps its input when a tap on the backdrop hides the keyboard', async () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    await pressControls('Close');
+
+    expect(screen.getByLabelText('Where is it going?')).toHaveDisplayValue(
+      'Kitchen remote',
+    );
   });
 
   test('hides Home from screen readers', () => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildActionCaseData } from '../support/actionCases';
 import { renderApp } from '../support/renderApp';
 import { listAnnouncements } from '../support/screenQueries';
-import { pressControls } from '../support/userActions';
+import { getControl, pressControls } from '../support/userActions';
 
 const SET_DETAIL = ['Sets', /^A1,/];
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 const IDLE_WAIT_MS = 400;
+const PRESS_EVENT = { nativeEvent: {} };
 const LAYOUT_EVENT = {
   nativeEvent: { layout: { x: 0, y: 0, width: 330, height: 400 } },
 };
@@ -36,15 +37,15 @@ export function getControl(name) {
 /** Presses each named control once, in order. */
 export async function pressControls(...names) {
   for (const name of names) {
-    fireEvent.press(getControl(name));
+    fireEvent.press(getControl(name), PRESS_EVENT);
     await waitUntilIdle();
   }
 }
 
 export async function doublePressControl(name) {
   const control = getControl(name);
-  fireEvent.press(control);
-  fireEvent.press(control);
+  fireEvent.press(control, PRESS_EVENT);
+  fireEvent.press(control, PRESS_EVENT);
   await waitUntilIdle();
 }
 

@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +13,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useBottomOffsets } from '../../hooks/useLayout';
 import { createStyleHook } from '../../hooks/useTheme';
-import Touchable from '../controls/Touchable';
+import SheetBackdrop from './SheetBackdrop';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -43,27 +40,7 @@ export default function Sheet({ controller, title, children }) {
   useAnnouncement(title);
 
   const renderBackdrop = useCallback(
-    props => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        onPress={closeSheet}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel=""
-        accessibilityHint=""
-      >
-        {/* The backdrop has only a gesture, which a screen reader cannot activate. */}
-        <Touchable
-          label="Close"
-          onPress={closeSheet}
-          onAccessibilityTap={closeSheet}
-          style={StyleSheet.absoluteFill}
-        />
-      </BottomSheetBackdrop>
-    ),
+    props => <SheetBackdrop {...props} onClose={closeSheet} />,
     [closeSheet],
   );
 

@@ -1,14 +1,13 @@
 import Pill from '../../components/controls/Pill';
-import { useActionRegion } from '../../hooks/useActionRegion';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSetActions } from '../../hooks/useSetActions';
 import { useToday } from '../../hooks/useToday';
 import { formatAge, formatAgePhrase } from '../../utils/formatDuration';
+import { showActionErrorToast } from '../../utils/toast';
 import ActionRow from './ActionRow';
 import InUseSheet from './InUseSheet';
 
 export default function InUseRow({ batterySet }) {
-  const trackAction = useActionRegion();
   const today = useToday();
   const { openOverlay } = useOverlay();
   const { enqueueSet } = useSetActions();
@@ -25,7 +24,7 @@ export default function InUseRow({ batterySet }) {
         <Pill
           label="To charge queue"
           accessibleName={`To charge queue, ${label}`}
-          onPress={() => trackAction(enqueueSet(batterySet))}
+          onPress={() => enqueueSet(batterySet).catch(showActionErrorToast)}
         />
       }
     />

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import IconButton from '../../components/controls/IconButton';
 import Pill from '../../components/controls/Pill';
-import { useActionRegion } from '../../hooks/useActionRegion';
 import { useSetActions } from '../../hooks/useSetActions';
 import { useToday } from '../../hooks/useToday';
 import { countElapsedDays, formatDuration } from '../../utils/formatDuration';
+import { showActionErrorToast } from '../../utils/toast';
 import ActionRow from './ActionRow';
 
 export default function QueuedRow({ batterySet }) {
-  const trackAction = useActionRegion();
   const navigation = useNavigation();
   const { recordCharge } = useSetActions();
   const { id: setId, label, stateChangedAt } = batterySet;
@@ -34,7 +33,7 @@ export default function QueuedRow({ batterySet }) {
             variant="primary"
             isSmall
             label={`Mark ${label} charged`}
-            onPress={() => trackAction(recordCharge(batterySet))}
+            onPress={() => recordCharge(batterySet).catch(showActionErrorToast)}
           />
         </>
       }

@@ -4,17 +4,19 @@ import CardRow from '../../components/cards/CardRow';
 import MenuRow from '../../components/cards/MenuRow';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import { countSetRecords } from '../../domain/queries/counts';
-import { useActionRegion } from '../../hooks/useActionRegion';
 import { useActions, useAppData } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import { formatCount } from '../../utils/formatNumbers';
-import { showToast, showUndoToast } from '../../utils/toast';
+import {
+  showActionErrorToast,
+  showToast,
+  showUndoToast,
+} from '../../utils/toast';
 
 export default function ManagementCard({ batterySet }) {
   const navigation = useNavigation();
   const appData = useAppData();
   const actions = useActions();
-  const trackAction = useActionRegion();
   const { openOverlay } = useOverlay();
   const { id: setId, label, retired } = batterySet;
 
@@ -62,7 +64,7 @@ export default function ManagementCard({ batterySet }) {
           <MenuRow
             icon="archive-outline"
             title="Retire"
-            onPress={() => trackAction(retireSet())}
+            onPress={() => retireSet().catch(showActionErrorToast)}
           />
         </CardRow>
       )}

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Pill from '../../components/controls/Pill';
 import UseSheet from '../../components/sets/UseSheet';
 import { SPACING } from '../../constants/layout';
-import { useActionRegion } from '../../hooks/useActionRegion';
 import { useIsCompact } from '../../hooks/useLayout';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSetActions } from '../../hooks/useSetActions';
+import { showActionErrorToast } from '../../utils/toast';
 import { useRestoreSet } from './useRestoreSet';
 
 export default function StateActions({ batterySet }) {
-  const trackAction = useActionRegion();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { openOverlay } = useOverlay();
@@ -23,16 +22,19 @@ export default function StateActions({ batterySet }) {
         label: 'Use',
         onPress: () => openOverlay(<UseSheet batterySet={batterySet} />),
       },
-      { label: 'Top up', onPress: () => trackAction(enqueueSet(batterySet)) },
+      {
+        label: 'Top up',
+        onPress: () => enqueueSet(batterySet).catch(showActionErrorToast),
+      },
     ],
     inUse: [
       {
         label: 'To charge queue',
-        onPress: () => trackAction(enqueueSet(batterySet)),
+        onPress: () => enqueueSet(batterySet).catch(showActionErrorToast),
       },
       {
         label: 'Put back unused',
-        onPress: () => trackAction(returnUnusedSet(batterySet)),
+        onPress: () => returnUnusedSet(batterySet).catch(showActionErrorToast),
       },
     ],
     queued: [
@@ -43,12 +45,17 @@ export default function StateActions({ batterySet }) {
       },
       {
         label: 'Mark charged',
-        onPress: () => trackAction(recordCharge(batterySet)),
+        onPress: () => recordCharge(batterySet).catch(showActionErrorToast),
       },
     ],
   };
   const actions = batterySet.retired
-    ? [{ label: 'Restore', onPress: () => trackAction(restoreSet()) }]
+    ? [
+        {
+          label: 'Restore',
+          onPress: () => restoreSet().catch(showActionErrorToast),
+        },
+      ]
     : actionsByState[batterySet.state];
 
   return (

@@ -29,6 +29,7 @@ export default function CellCountField({ form, isLocked }) {
         <IconButton
           icon="minus"
           variant="plain"
+          isRepeatable
           label="Fewer cells"
           disabled={isLocked || cellCount === CELL_COUNT_RANGE.min}
           onPress={() => changeCellCount(-1)}
@@ -39,6 +40,7 @@ export default function CellCountField({ form, isLocked }) {
         <IconButton
           icon="plus"
           variant="plain"
+          isRepeatable
           label="More cells"
           disabled={isLocked || cellCount === CELL_COUNT_RANGE.max}
           onPress={() => changeCellCount(1)}

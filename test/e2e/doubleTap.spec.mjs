@@ -1,0 +1,64 @@
+import { expect } from '@playwright/test';
+import {
+  getControl,
+  openSetDetail,
+  openTab,
+  pressControl,
+} from '../../scripts/support/pageActions.mjs';
+import { openApp, test } from './fixtures.mjs';
+
+const TAP_INTERVAL_MS = 250;
+
+/** Taps one point twice. The page's clock is paused, so the interval is exact on a slow machine too. */
+async function doubleTapControl(page, name) {
+  const control = getControl(page, name);
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  const tapControl = () => page.mouse.click(x + width * 0.75, y + height / 2);
+
+  await page.clock.pauseAt(Date.now() + 60000);
+  await tapControl();
+  await page.clock.runFor(TAP_INTERVAL_MS);
+  await tapControl();
+  await page.clock.runFor(1000);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, 'demo');
+});
+
+test('a double tap on "Erase all data" does not confirm its dialog', async ({
+  page,
+}) => {
+  await openTab(page, 'Settings');
+
+  await doubleTapControl(page, /^Erase all data/);
+
+  await expect(page.getByRole('alertdialog')).toContainText('8 sets');
+});
+
+test('a double tap on a Use next card leaves its sheet open', async ({
+  page,
+}) => {
+  await doubleTapControl(page, /^Use next AA,/);
+
+  await expect(getControl(page, 'Confirm')).toBeVisible();
+});
+
+test('a double tap on a row action does not reach the next row', async ({
+  page,
+}) => {
+  await doubleTapControl(page, 'To charge queue, A2');
+
+  await expect(getControl(page, 'To charge queue, T1')).toBeVisible();
+});
+
+test('a double tap on Back closes one screen', async ({ page }) => {
+  await openSetDetail(page, 'A2');
+  await pressControl(page, 'Edit');
+
+  await doubleTapControl(page, 'Back');
+
+  await expect(getControl(page, 'Edit')).toBeVisible();
+});
