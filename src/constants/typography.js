@@ -1,5 +1,5 @@
 // Each weight is its own family: with fontWeight set, Android falls back to the system font.
-export const FONTS = {
+const FONTS = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',
   semiBold: 'Outfit-SemiBold',

@@ -23,13 +23,6 @@ export function isLabelTaken(sets, label, excludedSetId) {
   );
 }
 
-/** Whether `batterySet` breaks label uniqueness. A retired set never does. */
-export function hasLabelConflict(sets, batterySet) {
-  return (
-    !batterySet.retired && isLabelTaken(sets, batterySet.label, batterySet.id)
-  );
-}
-
 /** A1 gives A2, B09 gives B10 and Spare gives Spare 2. The prefix is truncated to fit the length limit. */
 function incrementLabel(label) {
   const [, prefix, digits] = label.match(/^([\s\S]*?)(\d{0,9})$/);

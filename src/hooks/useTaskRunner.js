@@ -9,6 +9,7 @@ import { useExclusiveCallback } from './useExclusiveCallback';
  */
 export function useTaskRunner(formatError = formatActionError) {
   const [errorMessage, setErrorMessage] = useState(null);
+  const [isPending, setIsPending] = useState(false);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -20,6 +21,7 @@ export function useTaskRunner(formatError = formatActionError) {
 
   const runTask = useExclusiveCallback(async task => {
     setErrorMessage(null);
+    setIsPending(true);
     try {
       await task();
     } catch (error) {
@@ -29,7 +31,8 @@ export function useTaskRunner(formatError = formatActionError) {
         showToast(formatError(error), { isError: true });
       }
     }
+    setIsPending(false);
   });
 
-  return { runTask, errorMessage };
+  return { runTask, isPending, errorMessage };
 }

@@ -1,5 +1,5 @@
 export function formatActionError(error) {
   return error.name === 'StorageError'
     ? 'Could not save. Free some space and try again'
-    : 'This set has just changed, so that no longer applies.';
+    : 'That could not be done. Nothing was changed.';
 }

@@ -1,4 +1,4 @@
-import { formatCount } from './formatNumbers';
+import { formatCount, NO_BREAK_SPACE } from './formatNumbers';
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
@@ -23,9 +23,11 @@ export function countElapsedDays(startTime, endTime) {
 export function formatDuration(dayCount, { isAbbreviated = false } = {}) {
   const unit = UNITS.find(({ minDayCount }) => dayCount >= minDayCount);
   const unitCount = Math.floor(dayCount / unit.dayCount);
-  return isAbbreviated && unit.abbreviation
-    ? `${unitCount} ${unit.abbreviation}`
-    : formatCount(unitCount, unit.name);
+  const text =
+    isAbbreviated && unit.abbreviation
+      ? `${unitCount} ${unit.abbreviation}`
+      : formatCount(unitCount, unit.name);
+  return text.replace(' ', NO_BREAK_SPACE);
 }
 
 /** Returns "today", "9 days" or "5 wk". */

@@ -30,10 +30,13 @@ export function formatCellCoverage(readingCount, cellCount) {
   return `${readingCount} of ${formatCount(cellCount, 'cell')}`;
 }
 
-export function formatRecordCounts({ setCount, chargeCount, readingCount }) {
+export function formatRecordCounts(
+  { setCount, chargeCount, readingCount },
+  separator = ' · ',
+) {
   return [
     formatCount(setCount, 'set'),
     formatCount(chargeCount, 'charge'),
     formatCount(readingCount, 'reading'),
-  ].join(' · ');
+  ].join(separator);
 }

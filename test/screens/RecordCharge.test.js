@@ -60,6 +60,25 @@ describe('for a queued set', () => {
     );
   });
 
+  test('Back asks nothing when only the switch was changed', async () => {
+    await pressControls('Add readings', 'Back');
+
+    expect(getControl('Record charge, A1')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Cell 2', '1900'],
+    ['Note', 'Refresh'],
+    ['Date and time', '2027-01-01T10:00Z'],
+  ])('Back asks before discarding %s', async (label, text) => {
+    await pressControls('Add readings', /^Charged at/);
+    await fillFields({ [label]: text });
+
+    await pressControls('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   describe('with four readings', () => {
     beforeEach(async () => {
       await pressControls('Add readings');

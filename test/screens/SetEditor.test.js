@@ -49,6 +49,12 @@ describe('a new set', () => {
     ]);
   });
 
+  test('drops the capacity of a chip when the size changes', async () => {
+    await pressControls('eneloop · 2000', 'AAA');
+
+    expect(screen.getByLabelText('Rated capacity')).toHaveDisplayValue('');
+  });
+
   test('is saved once after a double tap', async () => {
     await doublePressControl('Save');
 

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { buildAppDataWithSets } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { fillFields, getControl, pressControls } from '../support/userActions';
@@ -70,4 +71,13 @@ test.each([
 
 test('the size chips do not grow, which in Yoga would push "Show retired" off the screen', () => {
   expect(getControl('AAA')).not.toHaveStyle({ flexGrow: 1 });
+});
+
+test('a filter does not hide a set that was just added', async () => {
+  await pressControls('AAA', 'Add set');
+  await fillFields({ Label: 'N1', 'Rated capacity': '2000' });
+
+  await pressControls('Save');
+
+  expect(listRowLabels()).toContain('N1');
 });

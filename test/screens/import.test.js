@@ -52,6 +52,14 @@ describe('with a valid backup', () => {
     expect(storage.saveCount).toBe(0);
   });
 
+  test('"Cancel" is disabled while the save is pending', async () => {
+    storage.save = () => new Promise(() => {});
+
+    await pressControls('Replace');
+
+    expect(getControl('Cancel')).toBeDisabled();
+  });
+
   test('a failed save is reported', async () => {
     storage.isFull = true;
 

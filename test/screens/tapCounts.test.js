@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import {
   buildAppData,
   buildAppDataWithSets,

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buildActionCaseData } from '../support/actionCases';
 import { renderApp } from '../support/renderApp';
 import { listAnnouncements } from '../support/screenQueries';
-import { getControl, pressControls } from '../support/userActions';
+import { fillFields, getControl, pressControls } from '../support/userActions';
 
 const SET_DETAIL = ['Sets', /^A1,/];
 
@@ -19,12 +19,10 @@ describe.each([
     ['Sets', 'Show retired', /^Retired,/, 'Restore'],
   ],
   ['Charge added to A1', [...SET_DETAIL, 'Add past charge', 'Save']],
-  ['Charge updated', [...SET_DETAIL, /^Jan 2, 2027/, 'Save']],
   [
     'Charge deleted',
     [...SET_DETAIL, /^Jan 2, 2027/, 'Delete charge', 'Delete'],
   ],
-  ['Reading updated', [...SET_DETAIL, /^Cell 1,/, /^Edit reading/, 'Save']],
   ['Reading deleted', [...SET_DETAIL, /^Cell 1,/, /^Delete reading/, 'Delete']],
 ])('the toast "%s"', (message, controlNames) => {
   let storage;
@@ -43,6 +41,19 @@ describe.each([
 
     expect(storage.getSavedData()).toEqual(buildActionCaseData());
   });
+});
+
+test.each([
+  ['charge', [/^Jan 2, 2027/]],
+  ['reading', [/^Cell 1,/, /^Edit reading/]],
+])('Undo restores an edited %s', async (_, controlNames) => {
+  const { storage } = await renderApp(buildActionCaseData());
+  await pressControls(...SET_DETAIL, ...controlNames);
+  await fillFields({ 'Cell 1': '1700' });
+
+  await pressControls('Save', 'Undo');
+
+  expect(storage.getSavedData()).toEqual(buildActionCaseData());
 });
 
 test('an undo whose save fails says so', async () => {
@@ -90,4 +101,12 @@ test('Undo keeps a touch that the swipe handler of the toast requests', async ()
   await pressControls('Mark Queued charged');
 
   expect(getControl('Undo').props.onResponderTerminationRequest()).toBe(false);
+});
+
+test('"Dismiss" hides the toast', async () => {
+  await renderApp(buildActionCaseData());
+
+  await pressControls('Mark Queued charged', 'Dismiss');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });

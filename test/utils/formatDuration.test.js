@@ -35,21 +35,21 @@ test.each([
 });
 
 test.each([
-  [1, '1 day'],
-  [20, '20 days'],
-  [21, '3 weeks'],
-  [62, '8 weeks'],
-  [63, '2 months'],
-  [729, '23 months'],
-  [730, '2 years'],
+  [1, '1\u00A0day'],
+  [20, '20\u00A0days'],
+  [21, '3\u00A0weeks'],
+  [62, '8\u00A0weeks'],
+  [63, '2\u00A0months'],
+  [729, '23\u00A0months'],
+  [730, '2\u00A0years'],
 ])('%i days are "%s"', (dayCount, expectedText) => {
   expect(formatDuration(dayCount)).toBe(expectedText);
 });
 
 test.each([
   [CURRENT_TIME, 'today'],
-  ['2026-12-30T20:00:00.000Z', '9 days'],
-  ['2026-12-03T20:00:00.000Z', '5 wk'],
+  ['2026-12-30T20:00:00.000Z', '9\u00A0days'],
+  ['2026-12-03T20:00:00.000Z', '5\u00A0wk'],
 ])('the age of %s is "%s"', (startTime, expectedText) => {
   expect(formatAge(startTime, CURRENT_TIME)).toBe(expectedText);
 });

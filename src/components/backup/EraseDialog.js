@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../utils/toast';
 import ConfirmDialog from '../overlays/ConfirmDialog';
 
-/** `lostData` names what is erased, as the subject of a sentence. */
+/** `lostData` names what is erased. */
 export default function EraseDialog({ lostData }) {
   const { eraseAppData } = useActions();
   const { fileTransfer } = useServices();
@@ -17,7 +17,7 @@ export default function EraseDialog({ lostData }) {
   return (
     <ConfirmDialog
       title="Erase all data?"
-      message={`${lostData} will be removed from this phone. This cannot be undone.`}
+      message={`This removes ${lostData} from this phone. It cannot be undone.`}
       confirmLabel="Erase"
       onConfirm={handleConfirm}
       formatError={() => 'Could not erase everything. Try again.'}

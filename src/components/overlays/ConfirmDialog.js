@@ -19,7 +19,7 @@ export default function ConfirmDialog({
   ...dialogProps
 }) {
   const { closeOverlay } = useOverlay();
-  const { runTask, errorMessage } = useTaskRunner(formatError);
+  const { runTask, isPending, errorMessage } = useTaskRunner(formatError);
   const isCompact = useIsCompact();
   const buttonStyle = !isCompact && styles.rowButton;
 
@@ -29,7 +29,12 @@ export default function ConfirmDialog({
   }
 
   return (
-    <Dialog icon={icon} isDestructive={isDestructive} {...dialogProps}>
+    <Dialog
+      icon={icon}
+      isDestructive={isDestructive}
+      isBusy={isPending}
+      {...dialogProps}
+    >
       {children}
       <ErrorMessage message={errorMessage} isBanner />
       <View style={isCompact ? styles.buttonColumn : styles.buttonRow}>
@@ -37,12 +42,14 @@ export default function ConfirmDialog({
           label={cancelLabel}
           variant="secondary"
           onPress={closeOverlay}
+          disabled={isPending}
           style={buttonStyle}
         />
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           onPress={() => runTask(confirmAndClose)}
+          disabled={isPending}
           style={buttonStyle}
         />
       </View>

@@ -10,24 +10,26 @@ import { createStyleHook } from '../../hooks/useTheme';
 import IconTile from '../base/IconTile';
 import MessageText from '../base/MessageText';
 
-/** A centered overlay, shown with openOverlay. The backdrop and the back button dismiss it. */
+/** A centered overlay, shown with openOverlay. Unless `isBusy`, the backdrop and the back button dismiss it. */
 export default function Dialog({
   icon,
   title,
   message,
   isDestructive,
+  isBusy,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { closeOverlay } = useOverlay();
-  useBackHandler(closeOverlay);
+  const handleDismiss = () => !isBusy && closeOverlay();
+  useBackHandler(handleDismiss);
   useAnnouncement(`${title} ${message}`);
 
   return (
     <Animated.View
       entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-      onAccessibilityEscape={closeOverlay}
+      onAccessibilityEscape={handleDismiss}
       style={[
         StyleSheet.absoluteFill,
         styles.backdrop,
@@ -36,7 +38,7 @@ export default function Dialog({
     >
       <Pressable
         style={StyleSheet.absoluteFill}
-        onPress={closeOverlay}
+        onPress={handleDismiss}
         accessible={false}
         focusable={false}
         aria-hidden

@@ -8,9 +8,10 @@ import {
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../../hooks/useAppStore';
 import { createStyleHook } from '../../hooks/useTheme';
-import { showToast } from '../../utils/toast';
+import { hideToast, showToast } from '../../utils/toast';
 import AppText from '../base/AppText';
 import Icon from '../base/Icon';
+import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
 
 export default function ToastCard({ message, isError, isUndoable }) {
@@ -51,6 +52,14 @@ export default function ToastCard({ message, isError, isUndoable }) {
             </AppText>
           </Touchable>
         )}
+        <IconButton
+          icon="close"
+          variant="headerMuted"
+          isSmall
+          label="Dismiss"
+          onPress={hideToast}
+          cancelable={false}
+        />
       </View>
     </View>
   );
@@ -62,6 +71,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.accentBorder,
     borderRadius: RADII.button,
@@ -70,12 +80,12 @@ const useStyles = createStyleHook(colors => ({
   },
   message: {
     flex: 1,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   undoButton: {
     minHeight: MIN_HEIGHTS.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
   },
 }));

@@ -1,12 +1,15 @@
 import * as v from 'valibot';
-import { hasLabelConflict } from '../labels';
+import { isLabelTaken } from '../labels';
 import { hasReadings } from '../queries/counts';
 import { getRecord, replaceRecord } from '../records';
 import { batterySetSchema } from '../schemas/records';
 
 function parseBatterySet(appData, candidate) {
   const batterySet = v.parse(batterySetSchema, candidate);
-  if (hasLabelConflict(appData.sets, batterySet)) {
+  if (
+    !batterySet.retired &&
+    isLabelTaken(appData.sets, batterySet.label, batterySet.id)
+  ) {
     throw new Error(`Duplicate active label: label=${batterySet.label}`);
   }
   return batterySet;

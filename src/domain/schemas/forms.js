@@ -1,6 +1,6 @@
 // Each schema parses a form's values into the input of a command.
 import * as v from 'valibot';
-import { hasLabelConflict } from '../labels';
+import { isLabelTaken } from '../labels';
 import { parseMah } from '../parseMah';
 import {
   brandSchema,
@@ -58,7 +58,10 @@ export function createSetFormSchema(sets, editedSet) {
     label: v.pipe(
       labelSchema,
       v.check(
-        label => !hasLabelConflict(sets, { ...editedSet, label }),
+        // A retired set may keep a label that another set has since taken.
+        label =>
+          label === editedSet?.label ||
+          !isLabelTaken(sets, label, editedSet?.id),
         'This label is already used by another set.',
       ),
     ),

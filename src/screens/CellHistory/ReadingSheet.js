@@ -23,8 +23,10 @@ export default function ReadingSheet({ reading }) {
   });
 
   async function saveReading({ mah }) {
-    await updateReading({ readingId: reading.id, mah });
-    showUndoToast('Reading updated');
+    if (mah !== reading.mah) {
+      await updateReading({ readingId: reading.id, mah });
+      showUndoToast('Reading updated');
+    }
     await controller.closeSheet();
   }
 

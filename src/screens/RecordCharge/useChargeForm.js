@@ -42,7 +42,13 @@ export function useChargeForm({ setId, chargeEventId }) {
     // The library focuses errors in mount order, and the cell fields can mount after the note.
     shouldFocusError: false,
   });
-  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  // The position of the readings switch alone is not worth a confirmation.
+  const { dirtyFields } = form.formState;
+  const isEdited =
+    dirtyFields.chargedAt ||
+    dirtyFields.note ||
+    dirtyFields.mahByCell?.includes(true);
+  const leaveScreen = useDiscardGuard(Boolean(isEdited));
 
   const chargedAt = useWatch({ control: form.control, name: 'chargedAt' });
   const position = useMemo(

@@ -61,7 +61,7 @@ export default function RecoveryScreen({ loadError }) {
           variant="dangerLink"
           onPress={() =>
             openOverlay(
-              <EraseDialog lostData="The data that could not be opened" />,
+              <EraseDialog lostData="the data that could not be opened" />,
             )
           }
         />

@@ -4,16 +4,14 @@ import EmptyRow from '../../components/cards/EmptyRow';
 import TitledCard from '../../components/cards/TitledCard';
 import Pill from '../../components/controls/Pill';
 import ChargeRow from './ChargeRow';
-
-const MAX_ROW_COUNT = 3;
+import ShowAllLink, { MAX_CARD_ROW_COUNT } from './ShowAllLink';
 
 export default function ChargesCard({ setId, charges }) {
   const navigation = useNavigation();
-  const showAllLabel = `Show all ${charges.length}`;
   return (
     <TitledCard icon="history" title="Charges" count={charges.length}>
       {charges.length === 0 && <EmptyRow message="No charges yet" />}
-      {charges.slice(0, MAX_ROW_COUNT).map(charge => (
+      {charges.slice(0, MAX_CARD_ROW_COUNT).map(charge => (
         <ChargeRow key={charge.id} charge={charge} />
       ))}
       <View style={styles.links}>
@@ -22,11 +20,10 @@ export default function ChargesCard({ setId, charges }) {
           variant="link"
           onPress={() => navigation.navigate('AddPastCharge', { setId })}
         />
-        {charges.length > MAX_ROW_COUNT && (
-          <Pill
-            label={showAllLabel}
-            accessibleName={`${showAllLabel} charges`}
-            variant="link"
+        {charges.length > MAX_CARD_ROW_COUNT && (
+          <ShowAllLink
+            count={charges.length}
+            pluralNoun="charges"
             onPress={() => navigation.navigate('ChargeHistory', { setId })}
           />
         )}

@@ -1,35 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import EmptyRow from '../../components/cards/EmptyRow';
 import TitledCard from '../../components/cards/TitledCard';
-import Pill from '../../components/controls/Pill';
 import { listUsagePeriods } from '../../domain/queries/locations';
 import { useAppData } from '../../hooks/useAppStore';
 import UsageRow from './UsageRow';
-
-const MAX_ROW_COUNT = 3;
+import ShowAllLink, { MAX_CARD_ROW_COUNT } from './ShowAllLink';
 
 export default function UsageCard({ setId }) {
   const navigation = useNavigation();
   const periods = listUsagePeriods(useAppData(), setId);
-  const showAllLabel = `Show all ${periods.length}`;
   return (
     <TitledCard icon="map-marker-path" title="Where it has been">
       {periods.length === 0 && <EmptyRow message="No past uses yet" />}
-      {periods.slice(0, MAX_ROW_COUNT).map(period => (
+      {periods.slice(0, MAX_CARD_ROW_COUNT).map(period => (
         <UsageRow key={period.id} period={period} />
       ))}
-      {periods.length > MAX_ROW_COUNT && (
-        <Pill
-          label={showAllLabel}
-          accessibleName={`${showAllLabel} uses`}
-          variant="link"
+      {periods.length > MAX_CARD_ROW_COUNT && (
+        <ShowAllLink
+          count={periods.length}
+          pluralNoun="uses"
           onPress={() => navigation.navigate('UsageHistory', { setId })}
-          style={styles.link}
         />
       )}
     </TitledCard>
   );
 }
-
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-end' } });

@@ -53,7 +53,10 @@ export default function SetEditorScreen({ route }) {
     >
       <LabelField form={form} />
       <Grid>
-        <SizeField form={form} />
+        <SizeField
+          form={form}
+          sets={sets.filter(batterySet => batterySet !== editedSet)}
+        />
         <CellCountField form={form} isLocked={isCellCountLocked} />
       </Grid>
       <BrandField form={form} sets={sets} />

@@ -6,9 +6,24 @@ import Field from '../../components/form/Field';
 import InputFrame from '../../components/form/InputFrame';
 import { RADII, SPACING } from '../../constants/layout';
 import { BATTERY_SIZES } from '../../domain/model';
+import { listBrandSuggestions } from '../../domain/queries/setSuggestions';
 
-export default function SizeField({ form }) {
+export default function SizeField({ form, sets }) {
   const { field } = useController({ control: form.control, name: 'size' });
+
+  // A capacity that came from a chip or a duplicated set is wrong for the other size.
+  function changeSize(size) {
+    const { brand, ratedMah } = form.getValues();
+    const isSuggested = listBrandSuggestions(sets, field.value).some(
+      suggestion =>
+        suggestion.brand === brand && String(suggestion.ratedMah) === ratedMah,
+    );
+    if (size !== field.value && isSuggested) {
+      form.setValue('ratedMah', '', { shouldDirty: true });
+    }
+    field.onChange(size);
+  }
+
   return (
     <Field label="Size">
       <InputFrame role="radiogroup" aria-label="Size">
@@ -18,7 +33,7 @@ export default function SizeField({ form }) {
             role="radio"
             label={size}
             aria-checked={size === field.value}
-            onPress={() => field.onChange(size)}
+            onPress={() => changeSize(size)}
             style={styles.segment}
           >
             <ControlSurface

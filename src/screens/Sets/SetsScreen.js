@@ -12,10 +12,11 @@ export default function SetsScreen() {
   const appData = useAppData();
   const { defaultSizeFilter } = appData.preferences;
   const sets = useMemo(() => listSetsByLabel(appData), [appData]);
-  // The key resets the filters when the default changes in Settings.
+  // The key resets the filters when their default changes, and when they could hide new sets.
+  const filterKey = `${defaultSizeFilter} ${appData.sets.at(-1)?.id}`;
   return (
     <FilteredSets
-      key={defaultSizeFilter}
+      key={filterKey}
       sets={sets}
       defaultSizeFilter={defaultSizeFilter}
     />

@@ -6,7 +6,7 @@ import { countRecords } from '../../domain/queries/counts';
 import { useAppData } from '../../hooks/useAppStore';
 import { useFileExport } from '../../hooks/useFileExport';
 import { useOverlay } from '../../hooks/useOverlay';
-import { formatCount, formatRecordCounts } from '../../utils/formatNumbers';
+import { formatRecordCounts } from '../../utils/formatNumbers';
 
 function ExportRow({ hasData, subtitle, ...rowProps }) {
   return (
@@ -21,13 +21,16 @@ function ExportRow({ hasData, subtitle, ...rowProps }) {
 
 export default function DataCard() {
   const counts = countRecords(useAppData());
-  const { setCount, chargeCount, readingCount } = counts;
+  const { setCount, chargeCount } = counts;
   const { shareBackup, saveBackup, shareCsv } = useFileExport();
   const startImport = useBackupImport();
   const { openOverlay } = useOverlay();
 
   function handleErase() {
-    const lostData = `${formatCount(setCount, 'set')}, ${formatCount(chargeCount, 'charge')} and ${formatCount(readingCount, 'reading')}`;
+    const lostData =
+      setCount === 0
+        ? 'your settings'
+        : `${formatRecordCounts(counts, ', ')} and your settings`;
     openOverlay(<EraseDialog lostData={lostData} />);
   }
 

@@ -51,6 +51,17 @@ describe('set form', () => {
     );
   });
 
+  test('refuses to rename a retired set to a taken label', () => {
+    const editSchema = createSetFormSchema(
+      [savedSet],
+      buildBatterySet({ label: 'Old', retired: true }),
+    );
+
+    expect(getErrorMessage(editSchema, buildValues({ label: 'A1' }))).toBe(
+      'This label is already used by another set.',
+    );
+  });
+
   test.each([
     ['its own label', savedSet],
     [
