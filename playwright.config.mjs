@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './scripts/support/chromium.mjs';
 
+const VITE_ARGUMENTS =
+  '--config dev/vite.config.mjs --mode development --outDir ../build/test-preview';
 const port = process.env.TEST_PORT ?? 5183;
 const baseURL = `http://127.0.0.1:${port}`;
 
@@ -19,9 +21,11 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     launchOptions: { executablePath: findChromiumPath() },
   },
+  // A development build keeps React's warnings and, unlike the dev server, never reloads mid-test.
   webServer: {
-    // --bypass-lock lets the tests run beside a developer's own `npm run dev`.
-    command: `npm run dev -- --port ${port} --strictPort --bypass-lock`,
+    command: `vite build ${VITE_ARGUMENTS} && vite preview ${VITE_ARGUMENTS} --port ${port} --strictPort`,
+    env: { NODE_ENV: 'development' },
     url: baseURL,
+    timeout: 180000,
   },
 });
