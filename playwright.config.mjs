@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './scripts/support/chromium.mjs';
 
 const VITE_ARGUMENTS =
-  '--config dev/vite.config.mjs --mode development --outDir ../build/test-preview';
+  '--config dev/vite.config.mjs --mode development --logLevel error --outDir ../build/test-preview';
 const port = process.env.TEST_PORT ?? 5183;
 const baseURL = `http://127.0.0.1:${port}`;
 

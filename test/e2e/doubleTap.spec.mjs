@@ -18,6 +18,8 @@ async function doubleTapControl(page, name) {
 
   await page.clock.pauseAt(Date.now() + 60000);
   await tapControl();
+  // Layout and CSS animations run on real time.
+  await page.waitForTimeout(2 * TAP_INTERVAL_MS);
   await page.clock.runFor(TAP_INTERVAL_MS);
   await tapControl();
   await page.clock.runFor(1000);
