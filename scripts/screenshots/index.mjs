@@ -12,6 +12,7 @@ const VARIANTS = {
   dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 } },
   'large-text': { viewport: PHONE_VIEWPORT, fontScale: 2 },
+  medium: { viewport: { width: 360, height: 740 } },
   tablet: { viewport: { width: 820, height: 1180 } },
 };
 

@@ -20,7 +20,10 @@ export function countCharacters(text) {
   return Array.from(text).length;
 }
 
-/** Returns a comparison key that ignores case and spacing. Both conversions are needed to equate ẞ, ß and SS. */
+/**
+ * Returns a comparison key that ignores case and spacing.
+ * Both case conversions are needed to equate ẞ, ß and SS.
+ */
 export function foldCase(text) {
   return normalizeText(text).replace(/\s+/g, ' ').toLowerCase().toUpperCase();
 }

@@ -23,11 +23,9 @@ export function countElapsedDays(startTime, endTime) {
 export function formatDuration(dayCount, { isAbbreviated = false } = {}) {
   const unit = UNITS.find(({ minDayCount }) => dayCount >= minDayCount);
   const unitCount = Math.floor(dayCount / unit.dayCount);
-  const text =
-    isAbbreviated && unit.abbreviation
-      ? `${unitCount} ${unit.abbreviation}`
-      : formatCount(unitCount, unit.name);
-  return text.replace(' ', NO_BREAK_SPACE);
+  return isAbbreviated && unit.abbreviation
+    ? `${unitCount}${NO_BREAK_SPACE}${unit.abbreviation}`
+    : formatCount(unitCount, unit.name);
 }
 
 /** Returns "today", "9 days" or "5 wk". */

@@ -3,7 +3,7 @@ export const NO_BREAK_SPACE = '\u00A0';
 
 /** Returns "1 cycle" or "2 cycles". `noun` must have a regular plural. */
 export function formatCount(count, noun) {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count}${NO_BREAK_SPACE}${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** `percent` is already rounded to one decimal by computePercent. */

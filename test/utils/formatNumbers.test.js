@@ -5,9 +5,9 @@ import {
 } from '../../src/utils/formatNumbers';
 
 test.each([
-  [0, '0 cycles'],
-  [1, '1 cycle'],
-  [1200, '1200 cycles'],
+  [0, '0\u00A0cycles'],
+  [1, '1\u00A0cycle'],
+  [1200, '1200\u00A0cycles'],
 ])('formatCount shows %i as "%s"', (count, expectedText) => {
   expect(formatCount(count, 'cycle')).toBe(expectedText);
 });

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_HEIGHTS.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.md,
   },

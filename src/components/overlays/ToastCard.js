@@ -14,6 +14,7 @@ import Icon from '../base/Icon';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
 
+/** The buttons are not `cancelable`, or the toast's swipe handler would take a tap that moves 2 points. */
 export default function ToastCard({ message, isError, isUndoable }) {
   const styles = useStyles();
   const { undoLastAction } = useActions();
@@ -43,7 +44,6 @@ export default function ToastCard({ message, isError, isUndoable }) {
           <Touchable
             label="Undo"
             onPress={handleUndo}
-            // The toast's swipe handler would take over a tap that moves 2 points.
             cancelable={false}
             style={styles.undoButton}
           >

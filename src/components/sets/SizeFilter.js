@@ -29,5 +29,5 @@ export default function SizeFilter({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   // Unlike CSS, Yoga stretches a row with growing children over its siblings.
-  growingPill: { flexGrow: 1 },
+  growingPill: { flexGrow: 1, flexBasis: 0 },
 });

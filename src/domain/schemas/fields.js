@@ -41,7 +41,7 @@ function createIntegerSchema({ min, max }, unit) {
   );
 }
 
-export const idSchema = v.pipe(v.string(), v.nonEmpty());
+export const idSchema = v.custom(id => typeof id === 'string' && id !== '');
 
 // normalizeTimestamp returns null for an invalid timestamp, which the last step rejects.
 export const timestampSchema = v.pipe(

@@ -25,6 +25,7 @@ export default function ReadyRow({ sets, columnCount }) {
             openOverlay(<UseSheet batterySet={batterySet} hasDetailsLink />)
           }
           style={[
+            styles.column,
             { width: `${100 / columnCount}%` },
             columnIndex < columnCount - 1 && styles.leadingColumn,
           ]}
@@ -44,6 +45,7 @@ export default function ReadyRow({ sets, columnCount }) {
 
 const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row' },
+  column: { justifyContent: 'center' },
   leadingColumn: { borderRightWidth: 1, borderColor: colors.border },
   summary: { ...ROW_LAYOUT, paddingRight: SPACING.xs },
 }));

@@ -42,7 +42,7 @@ export function useChargeForm({ setId, chargeEventId }) {
     // The library focuses errors in mount order, and the cell fields can mount after the note.
     shouldFocusError: false,
   });
-  // The position of the readings switch alone is not worth a confirmation.
+  // A change of hasReadings alone loses no input, so it needs no confirmation.
   const { dirtyFields } = form.formState;
   const isEdited =
     dirtyFields.chargedAt ||
