@@ -1,4 +1,5 @@
-// West of UTC and with daylight saving time, so that a confusion of UTC and local time fails a test.
+// West of UTC and with daylight saving time, so that a confusion of UTC and local
+// time fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
 const TRANSFORMED_MODULES = [

@@ -1,6 +1,9 @@
 import { Dimensions } from 'react-native';
 
-/** Scales the sizes that StyleSheet.create has registered. Icons use inline sizes and stay as they are. */
+/**
+ * Scales the sizes that StyleSheet.create has registered. Icons use inline sizes
+ * and stay as they are.
+ */
 function scaleTextStyles(fontScale) {
   for (const { style } of document.getElementById('react-native-stylesheet')
     .sheet.cssRules) {
@@ -12,7 +15,10 @@ function scaleTextStyles(fontScale) {
   }
 }
 
-/** Makes Dimensions report the size of `phoneElement`, and emulates the system's text size setting. */
+/**
+ * Makes Dimensions report the size of `phoneElement`, and emulates the system's
+ * text size setting.
+ */
 export function emulatePhoneWindow(phoneElement, fontScale) {
   const adjustDimensions = () =>
     Object.assign(Dimensions.get('window'), {

@@ -22,7 +22,10 @@ function throwSimulatedError() {
 const rejectCall = async () => throwSimulatedError();
 const createPendingPromise = () => new Promise(() => {});
 
-/** Each entry returns the services that it replaces. All replace storage, so the kept data is untouched. */
+/**
+ * Each entry returns the services that it replaces. All replace storage, so the
+ * kept data is untouched.
+ */
 const SCENARIOS = {
   demo: () => ({ storage: createSampleStorage(DEMO_SETS) }),
   usual: () => ({

@@ -26,5 +26,8 @@ export const TEXT_STYLES = {
 
 export const AXIS_FONT = { fontFamily: FONTS.regular, fontSize: 12 };
 
-/** Limits font scaling in the fixed title bar and tab bar, so that content keeps most of the screen. */
+/**
+ * Limits font scaling in the fixed title bar and tab bar, so that content keeps
+ * most of the screen.
+ */
 export const MAX_BAR_FONT_SCALE = 1.4;

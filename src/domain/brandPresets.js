@@ -1,4 +1,7 @@
-/** Rated capacities in mAh by size. They come from secondary sources, so the field stays editable. */
+/**
+ * Rated capacities in mAh by size. They come from secondary sources, so the field
+ * stays editable.
+ */
 export const BRAND_PRESETS = [
   { brand: 'eneloop', AA: [2000, 1900], AAA: [800, 750] },
   { brand: 'eneloop pro', AA: [2500], AAA: [930] },

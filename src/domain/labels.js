@@ -23,7 +23,10 @@ export function isLabelTaken(sets, label, excludedSetId) {
   );
 }
 
-/** A1 gives A2, B09 gives B10 and Spare gives Spare 2. The prefix is truncated to fit the length limit. */
+/**
+ * A1 gives A2, B09 gives B10 and Spare gives Spare 2. The prefix is truncated to
+ * fit the length limit.
+ */
 function incrementLabel(label) {
   const [, prefix, digits] = label.match(/^([\s\S]*?)(\d{0,9})$/);
   const suffix =

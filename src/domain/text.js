@@ -35,7 +35,10 @@ function foldCaseAndAccents(text) {
     .replace(/[ØŁĐ’]/g, character => PLAIN_CHARACTERS[character]);
 }
 
-/** Returns a predicate: whether a text contains every word of `query`, ignoring case and accents. */
+/**
+ * Returns a predicate: whether a text contains every word of `query`, ignoring
+ * case and accents.
+ */
 export function createTextMatcher(query) {
   const words = foldCaseAndAccents(query).split(' ');
   return text => {

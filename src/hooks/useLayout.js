@@ -39,7 +39,10 @@ export function useBottomOffsets() {
   };
 }
 
-/** Returns the contentContainerStyle of a scrolling page, clear of the header, tab bar and toast. */
+/**
+ * Returns the contentContainerStyle of a scrolling page, clear of the header, tab
+ * bar and toast.
+ */
 export function usePageStyle() {
   const { scrollPadding } = useBottomOffsets();
   return {

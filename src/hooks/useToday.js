@@ -14,7 +14,10 @@ function subscribeToClock(listener) {
   };
 }
 
-/** Returns the start of the local day in milliseconds, updated past midnight and on foregrounding. */
+/**
+ * Returns the start of the local day in milliseconds, updated past midnight and on
+ * foregrounding.
+ */
 export function useToday() {
   const { getCurrentTime } = useServices();
   return useSyncExternalStore(subscribeToClock, () =>

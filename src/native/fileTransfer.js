@@ -11,7 +11,10 @@ import { fileSystem } from './fileSystem';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
-/** Writes to the cache directory, which the share library's FileProvider covers, and resolves the URI. */
+/**
+ * Writes to the cache directory, which the share library's FileProvider covers,
+ * and resolves the URI.
+ */
 async function writeExport({ fileName, base64 }) {
   const directory = `${fileSystem.cacheDirectory}/${EXPORT_DIRECTORY_NAME}`;
   await fileSystem.createDirectory(directory);
@@ -35,7 +38,10 @@ async function awaitSelection(pickerPromise) {
   }
 }
 
-/** Rejects on failure. Resolving does not imply a share, and on Android the promise can stay pending. */
+/**
+ * Rejects on failure. Resolving does not imply a share, and on Android the promise
+ * can stay pending.
+ */
 async function shareFile(file) {
   const url = await writeExport(file);
   await Share.open({ url, type: file.mimeType, failOnCancel: false });

@@ -28,7 +28,10 @@ function throwStorageError(cause) {
   throw new StorageError(cause);
 }
 
-/** Actions run one at a time, and each publishes its data only after storage has acknowledged it. */
+/**
+ * Actions run one at a time, and each publishes its data only after storage has
+ * acknowledged it.
+ */
 export function createAppStore({ storage, getCurrentTime, generateId }) {
   const { enqueueTask, hasWaitingTasks } = createTaskQueue();
 

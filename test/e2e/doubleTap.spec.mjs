@@ -9,7 +9,10 @@ import { openApp, test } from './fixtures.mjs';
 
 const TAP_INTERVAL_MS = 250;
 
-/** Taps one point twice. The page's clock is paused, so the interval is exact on a slow machine too. */
+/**
+ * Taps one point twice. The page's clock is paused, so the interval is exact on a
+ * slow machine too.
+ */
 async function doubleTapControl(page, name) {
   const control = getControl(page, name);
   await control.hover();

@@ -15,7 +15,10 @@ const METHOD_NAMES = [
 ];
 const INJECTED_ERROR = new Error('Injected fault');
 
-/** iOS writes and moves are atomic. Android truncates before writing, and copies after a failed rename. */
+/**
+ * iOS writes and moves are atomic. Android truncates before writing, and copies
+ * after a failed rename.
+ */
 function applyPartially({ platform, entries }, methodName, callArguments) {
   if (platform === 'android' && methodName === 'writeText') {
     const [path, text] = callArguments;

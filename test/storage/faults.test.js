@@ -94,7 +94,10 @@ async function runOperations(platform, faultsByCallIndex) {
   return { callCount: injector.callCount };
 }
 
-/** Tries every placement of `faultCount` more faults from `firstCallIndex` on. Returns the first violation. */
+/**
+ * Tries every placement of `faultCount` more faults from `firstCallIndex` on.
+ * Returns the first violation.
+ */
 async function findViolation(
   platform,
   faultCount,

@@ -12,6 +12,12 @@ jest.mock(
 
 setUpTests();
 
+// The sheet always logs this under Jest, where views have no native handles.
+const NODE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const logWarning = console.warn;
+console.warn = (message, ...details) =>
+  message !== NODE_HANDLE_WARNING && logWarning(message, ...details);
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(console, 'error');

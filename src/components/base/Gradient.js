@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '../../hooks/useTheme';
 
-/** Fills its parent with the theme gradient `name`. Horizontal gradients stack without a visible edge. */
+/**
+ * Fills its parent with the theme gradient `name`. Horizontal gradients stack
+ * without a visible edge.
+ */
 export default function Gradient({ name, isHorizontal }) {
   const gradientId = useId();
   const [startColor, endColor] = useColors()[name];

@@ -8,7 +8,10 @@ import { CHART_HEIGHT, findNearestIndex, PLOT_AREA } from './chartGeometry';
 const MAX_DOT_COUNT = 30;
 const DRAG_THRESHOLDS = [-8, 8];
 
-/** Draws a chart's geometry. A tap or a sideways drag selects a point; a vertical drag scrolls the page. */
+/**
+ * Draws a chart's geometry. A tap or a sideways drag selects a point; a vertical
+ * drag scrolls the page.
+ */
 export default function ChartPlot({ geometry, selectedIndex, onSelect }) {
   const colors = useColors();
   const { width, positions, linePath, bandPath, ratedY } = geometry;

@@ -63,7 +63,10 @@ export function computeChartGeometry({ points, ratedMah, width }) {
   };
 }
 
-/** Picks the position nearest in x. Among positions in the same pixel column, the nearest in y wins. */
+/**
+ * Picks the position nearest in x. Among positions in the same pixel column, the
+ * nearest in y wins.
+ */
 export function findNearestIndex(positions, touch) {
   const getDistance = ({ x, y }) =>
     Math.abs(x - touch.x) + Math.abs(y - touch.y) / CHART_HEIGHT;

@@ -10,7 +10,10 @@ import { createStyleHook } from '../../hooks/useTheme';
 import IconTile from '../base/IconTile';
 import MessageText from '../base/MessageText';
 
-/** A centered overlay, shown with openOverlay. Unless `isBusy`, the backdrop and the back button dismiss it. */
+/**
+ * A centered overlay, shown with openOverlay. Unless `isBusy`, the backdrop and
+ * the back button dismiss it.
+ */
 export default function Dialog({
   icon,
   title,

@@ -14,7 +14,10 @@ import Icon from '../base/Icon';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
 
-/** The buttons are not `cancelable`, or the toast's swipe handler would take a tap that moves 2 points. */
+/**
+ * The buttons are not `cancelable`, or the toast's swipe handler would take a tap
+ * that moves 2 points.
+ */
 export default function ToastCard({ message, isError, isUndoable }) {
   const styles = useStyles();
   const { undoLastAction } = useActions();

@@ -35,7 +35,10 @@ function escapeUserText(text) {
     : text;
 }
 
-/** Returns ['YYYY-MM-DD', 'HH:mm'] in the local time zone. moment is too slow to call per record. */
+/**
+ * Returns ['YYYY-MM-DD', 'HH:mm'] in the local time zone. moment is too slow to
+ * call per record.
+ */
 function formatLocalDateAndTime(timestamp) {
   const date = new Date(timestamp);
   const shiftedDate = new Date(

@@ -57,7 +57,10 @@ export function computeSetStats(batterySet, charges) {
   };
 }
 
-/** Returns each cell's reading in `measuredCharge` and its difference from that charge's average. */
+/**
+ * Returns each cell's reading in `measuredCharge` and its difference from that
+ * charge's average.
+ */
 export function listCellDifferences(measuredCharge, cellCount) {
   return getMahByCell(measuredCharge, cellCount).map((mah, offset) => ({
     cellIndex: offset + 1,

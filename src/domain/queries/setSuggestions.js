@@ -13,7 +13,10 @@ export function getLeastUsedColor(sets) {
   return LABEL_COLORS[usageCounts.indexOf(Math.min(...usageCounts))];
 }
 
-/** Returns distinct { brand, ratedMah } pairs for `size`: the user's, newest first, then the presets. */
+/**
+ * Returns distinct { brand, ratedMah } pairs for `size`: the user's, newest first,
+ * then the presets.
+ */
 export function listBrandSuggestions(sets, size) {
   const userSets = sets
     .filter(batterySet => batterySet.size === size && batterySet.brand !== '')

@@ -60,9 +60,7 @@ export default function RecoveryScreen({ loadError }) {
           label="Erase and start again"
           variant="dangerLink"
           onPress={() =>
-            openOverlay(
-              <EraseDialog lostData="the data that could not be opened" />,
-            )
+            openOverlay(<EraseDialog lostData="the unreadable data" />)
           }
         />
       </MessagePage>

@@ -3,7 +3,10 @@ import TitledCard from '../../components/cards/TitledCard';
 import { listCellDifferences } from '../../domain/queries/charges';
 import CellRow from './CellRow';
 
-/** A bar's full length is at least this share of the rated capacity, so small differences look small. */
+/**
+ * A bar's full length is at least this share of the rated capacity, so small
+ * differences look small.
+ */
 const MIN_SCALE_RATIO = 0.05;
 
 export default function CellsCard({ batterySet, measuredCharge }) {
