@@ -13,21 +13,26 @@ const TAP_INTERVAL_MS = 250;
  * Taps one point twice. The page's clock is paused, so the interval is exact on a
  * slow machine too.
  */
-async function doubleTapControl(page, name) {
-  const control = getControl(page, name);
-  await control.hover();
-  const { x, y, width, height } = await control.boundingBox();
-  const tapControl = () =>
-    page.mouse.click(x + width * 0.75, y + height * 0.75);
-
+async function doubleTapPoint(page, { x, y }) {
   await page.clock.pauseAt(Date.now() + 60000);
-  await tapControl();
+  await page.mouse.click(x, y);
   // Layout and CSS animations run on real time.
   await page.waitForTimeout(TAP_INTERVAL_MS);
   await page.clock.runFor(TAP_INTERVAL_MS);
   await page.waitForTimeout(TAP_INTERVAL_MS);
-  await tapControl();
+  await page.mouse.click(x, y);
   await page.clock.runFor(1000);
+}
+
+async function getTapPoint(page, name) {
+  const control = getControl(page, name);
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  return { x: x + width * 0.75, y: y + height * 0.75 };
+}
+
+async function doubleTapControl(page, name) {
+  await doubleTapPoint(page, await getTapPoint(page, name));
 }
 
 test.beforeEach(async ({ page }) => {
@@ -66,6 +71,19 @@ test('a double tap on Back closes one screen', async ({ page }) => {
   await pressControl(page, 'Edit');
 
   await doubleTapControl(page, 'Back');
+
+  await expect(getControl(page, 'Edit')).toBeVisible();
+});
+
+test('a double tap on the backdrop of a dialog does not reach the control behind it', async ({
+  page,
+}) => {
+  await openSetDetail(page, 'A2');
+  const backButtonPoint = await getTapPoint(page, 'Back');
+  await pressControl(page, 'Delete');
+  await getControl(page, 'Cancel').hover();
+
+  await doubleTapPoint(page, backButtonPoint);
 
   await expect(getControl(page, 'Edit')).toBeVisible();
 });

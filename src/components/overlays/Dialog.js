@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/layout';
@@ -9,6 +9,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { createStyleHook } from '../../hooks/useTheme';
 import IconTile from '../base/IconTile';
 import MessageText from '../base/MessageText';
+import Touchable from '../controls/Touchable';
 
 /**
  * A centered overlay, shown with openOverlay. Unless `isBusy`, the backdrop and
@@ -39,7 +40,7 @@ export default function Dialog({
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <Pressable
+      <Touchable
         style={StyleSheet.absoluteFill}
         onPress={handleDismiss}
         accessible={false}
