@@ -33,6 +33,13 @@ function findCellReading(charge, cellIndex) {
   return charge?.readings.find(reading => reading.cellIndex === cellIndex);
 }
 
+function findLatestMah(charges, cellIndex) {
+  const measuredCharge = charges.find(charge =>
+    findCellReading(charge, cellIndex),
+  );
+  return findCellReading(measuredCharge, cellIndex)?.mah ?? null;
+}
+
 /** Returns one mAh value or null per cell. `charge` may be undefined. */
 export function getMahByCell(charge, cellCount) {
   return listCellIndexes(cellCount).map(
@@ -87,8 +94,8 @@ export function getChargePosition(charges, draft, cellCount) {
   );
   return {
     cycleNumber: earlierCharges.length + 1,
-    previousMahByCell: listCellIndexes(cellCount).map(
-      cellIndex => listCellReadings(earlierCharges, cellIndex)[0]?.mah ?? null,
+    previousMahByCell: listCellIndexes(cellCount).map(cellIndex =>
+      findLatestMah(earlierCharges, cellIndex),
     ),
   };
 }
