@@ -30,3 +30,15 @@ export function groupRecords(records, fieldName) {
   }
   return groups;
 }
+
+/** Keeps the first item for each value of `getKey(item)`, in input order. */
+export function removeDuplicates(items, getKey) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, item);
+    }
+  }
+  return [...itemsByKey.values()];
+}

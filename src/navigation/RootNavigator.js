@@ -15,6 +15,12 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 swipes back from anywhere by default, which conflicts with dragging on a chart.
+  fullScreenGestureEnabled: false,
+};
+
 export default function RootNavigator() {
   const isLoaded = useAppStore(state => state.appData !== null);
   const loadError = useAppStore(state => state.loadError);
@@ -27,13 +33,8 @@ export default function RootNavigator() {
     return <LaunchScreen />;
   }
 
-  const screenOptions = {
-    headerShown: false,
-    // iOS 26 swipes back from anywhere by default, which conflicts with dragging on a chart.
-    fullScreenGestureEnabled: false,
-  };
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SetEditor" component={SetEditorScreen} />
       <Stack.Screen name="SetDetail" component={SetDetailScreen} />

@@ -7,7 +7,6 @@ import Touchable from './Touchable';
 export default function Pill({
   label,
   accessibleName = label,
-  icon,
   variant = 'secondary',
   maxFontScale,
   isTall,
@@ -22,7 +21,6 @@ export default function Pill({
     >
       <ControlSurface
         variant={variant}
-        icon={icon}
         label={label}
         maxFontScale={maxFontScale}
         style={[styles.surface, isTall && styles.tall]}

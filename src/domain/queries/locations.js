@@ -1,5 +1,5 @@
 // These queries use the array order of stateLogs, which stays correct when the clock is set back.
-import { filterBySetId } from '../records';
+import { filterBySetId, removeDuplicates } from '../records';
 import { foldCase } from '../text';
 
 const MAX_RECENT_LOCATIONS = 8;
@@ -10,16 +10,9 @@ export function listRecentLocations(appData, setId) {
     .filter(stateLog => stateLog.locationNote !== null)
     .reverse();
   const orderedLogs = [...filterBySetId(locatedLogs, setId), ...locatedLogs];
-  const locationsByKey = new Map();
-  for (const location of new Set(
-    orderedLogs.map(stateLog => stateLog.locationNote),
-  )) {
-    const locationKey = foldCase(location);
-    if (!locationsByKey.has(locationKey)) {
-      locationsByKey.set(locationKey, location);
-    }
-  }
-  return [...locationsByKey.values()].slice(0, MAX_RECENT_LOCATIONS);
+  // Removing exact repeats first avoids a foldCase call per StateLog entry.
+  const locations = new Set(orderedLogs.map(stateLog => stateLog.locationNote));
+  return removeDuplicates(locations, foldCase).slice(0, MAX_RECENT_LOCATIONS);
 }
 
 /** Returns a set's completed in-use periods, newest first. */

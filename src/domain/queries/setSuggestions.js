@@ -1,5 +1,6 @@
 import { BRAND_PRESETS } from '../brandPresets';
 import { LABEL_COLORS } from '../model';
+import { removeDuplicates } from '../records';
 import { createTextMatcher, foldCase } from '../text';
 
 /** Counts only sets that are not retired. A tie goes to the earlier palette color. */
@@ -18,21 +19,18 @@ export function getLeastUsedColor(sets) {
  * then the presets.
  */
 export function listBrandSuggestions(sets, size) {
-  const userSets = sets
+  const userSuggestions = sets
     .filter(batterySet => batterySet.size === size && batterySet.brand !== '')
+    .map(({ brand, ratedMah }) => ({ brand, ratedMah }))
     .reverse();
   const presets = BRAND_PRESETS.flatMap(preset =>
     preset[size].map(ratedMah => ({ brand: preset.brand, ratedMah })),
   );
 
-  const suggestionsByKey = new Map();
-  for (const { brand, ratedMah } of [...userSets, ...presets]) {
-    const suggestionKey = `${ratedMah} ${foldCase(brand)}`;
-    if (!suggestionsByKey.has(suggestionKey)) {
-      suggestionsByKey.set(suggestionKey, { brand, ratedMah });
-    }
-  }
-  return [...suggestionsByKey.values()];
+  return removeDuplicates(
+    [...userSuggestions, ...presets],
+    ({ brand, ratedMah }) => `${ratedMah} ${foldCase(brand)}`,
+  );
 }
 
 export function filterBrandSuggestions(suggestions, query) {

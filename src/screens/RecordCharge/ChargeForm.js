@@ -9,14 +9,15 @@ import { CHIP_SIZES, SPACING } from '../../constants/layout';
 import { MAX_TEXT_LENGTHS } from '../../domain/model';
 import { formatMah, formatSetSize } from '../../utils/formatNumbers';
 import { hasLongText } from '../../utils/textLength';
+import { getCellFieldName } from './cellFieldName';
 import ChargedAtField from './ChargedAtField';
 import ReadingsCard from './ReadingsCard';
 
 /** `onSubmit` receives the validated { chargedAt, mahByCell, note }. */
 export default function ChargeForm({ title, chargeForm, onSubmit, children }) {
   const { form, batterySet, hasSavedReadings, position } = chargeForm;
-  const cellFieldNames = position.previousMahByCell.map(
-    (_, offset) => `mahByCell.${offset}`,
+  const cellFieldNames = position.previousMahByCell.map((_, offset) =>
+    getCellFieldName(offset),
   );
 
   return (

@@ -7,6 +7,7 @@ import SwitchRow from '../../components/controls/SwitchRow';
 import MahField from '../../components/form/MahField';
 import Grid from '../../components/layout/Grid';
 import { ROW_LAYOUT, SPACING } from '../../constants/layout';
+import { getCellFieldName } from './cellFieldName';
 import ReadingsSummary from './ReadingsSummary';
 
 export default function ReadingsCard({ form, hasSwitch, previousMahByCell }) {
@@ -49,10 +50,10 @@ export default function ReadingsCard({ form, hasSwitch, previousMahByCell }) {
                 <MahField
                   key={offset}
                   form={form}
-                  name={`mahByCell.${offset}`}
+                  name={getCellFieldName(offset)}
                   nextName={
                     offset + 1 < cellCount
-                      ? `mahByCell.${offset + 1}`
+                      ? getCellFieldName(offset + 1)
                       : undefined
                   }
                   label={`Cell ${offset + 1}`}

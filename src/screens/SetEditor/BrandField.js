@@ -9,10 +9,11 @@ import {
   filterBrandSuggestions,
   listBrandSuggestions,
 } from '../../domain/queries/setSuggestions';
+import { matchesSuggestion } from './matchesSuggestion';
 
 /** The brand input, with chips that fill brand and rated capacity together. */
 export default function BrandField({ form, sets }) {
-  const [size, typedBrand, typedRatedMah] = useWatch({
+  const [size, brand, ratedMah] = useWatch({
     control: form.control,
     name: ['size', 'brand', 'ratedMah'],
   });
@@ -21,10 +22,10 @@ export default function BrandField({ form, sets }) {
     [sets, size],
   );
 
-  function applySuggestion(brand, ratedMah) {
+  function applySuggestion(suggestion) {
     const options = { shouldDirty: true, shouldValidate: true };
-    form.setValue('brand', brand, options);
-    form.setValue('ratedMah', String(ratedMah), options);
+    form.setValue('brand', suggestion.brand, options);
+    form.setValue('ratedMah', String(suggestion.ratedMah), options);
   }
 
   return (
@@ -39,18 +40,14 @@ export default function BrandField({ form, sets }) {
         autoCorrect={false}
       />
       <PillScroller label="Brand and capacity suggestions">
-        {filterBrandSuggestions(suggestions, typedBrand).map(
-          ({ brand, ratedMah }) => (
-            <ChoicePill
-              key={`${ratedMah} ${brand}`}
-              label={`${brand} · ${ratedMah}`}
-              isSelected={
-                brand === typedBrand && String(ratedMah) === typedRatedMah
-              }
-              onPress={() => applySuggestion(brand, ratedMah)}
-            />
-          ),
-        )}
+        {filterBrandSuggestions(suggestions, brand).map(suggestion => (
+          <ChoicePill
+            key={`${suggestion.ratedMah} ${suggestion.brand}`}
+            label={`${suggestion.brand} · ${suggestion.ratedMah}`}
+            isSelected={matchesSuggestion({ brand, ratedMah }, suggestion)}
+            onPress={() => applySuggestion(suggestion)}
+          />
+        ))}
       </PillScroller>
     </View>
   );

@@ -7,16 +7,15 @@ import InputFrame from '../../components/form/InputFrame';
 import { RADII, SPACING } from '../../constants/layout';
 import { BATTERY_SIZES } from '../../domain/model';
 import { listBrandSuggestions } from '../../domain/queries/setSuggestions';
+import { matchesSuggestion } from './matchesSuggestion';
 
 export default function SizeField({ form, sets }) {
   const { field } = useController({ control: form.control, name: 'size' });
 
   // A capacity that came from a chip or a duplicated set is wrong for the other size.
   function changeSize(size) {
-    const { brand, ratedMah } = form.getValues();
     const isSuggested = listBrandSuggestions(sets, field.value).some(
-      suggestion =>
-        suggestion.brand === brand && String(suggestion.ratedMah) === ratedMah,
+      suggestion => matchesSuggestion(form.getValues(), suggestion),
     );
     if (size !== field.value && isSuggested) {
       form.setValue('ratedMah', '', { shouldDirty: true });
