@@ -1,4 +1,4 @@
-// Playwright actions shared by the browser tests, the screenshots and the screen benchmark.
+// Playwright actions shared by the browser tests and the screenshots.
 // A string `name` matches a whole accessible name, and a RegExp matches part of one.
 
 export function getControl(page, name, role = 'button') {

@@ -1,4 +1,4 @@
-/** Colors of the header, hero cards, tab bar and toast, which are dark in both themes. */
+/** Colors common to both themes. The header, hero cards, tab bar and toast are always dark. */
 const SHARED_COLORS = {
   transparent: 'transparent',
   accent: '#D4B06A',

@@ -30,7 +30,7 @@ function applyPartially({ platform, entries }, methodName, callArguments) {
   }
 }
 
-/** Wraps a fake file system so that call number n suffers `faultsByCallIndex[n]`. */
+/** Wraps a fake file system and injects `faultsByCallIndex[n]` into the call with index n. */
 export function createFaultInjector(target, faultsByCallIndex) {
   const injector = {
     callCount: 0,

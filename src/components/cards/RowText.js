@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../base/AppText';
 
-/** A title above an optional subtitle. Both wrap, so that no label is truncated. */
+/** A title above an optional subtitle. Only `maxSubtitleLines` truncates text. */
 export default function RowText({
   title,
   titleVariant = 'heading',

@@ -18,13 +18,14 @@ const HEADER_ROW = [
 // Excel reads a CSV file as UTF-8 only when it starts with a BOM.
 const BOM = '\uFEFF';
 
-// Text that a spreadsheet would evaluate or convert.
-const MONTH =
+const MONTH_NAME_PATTERN =
   '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
+
+// Text that a spreadsheet would evaluate or convert.
 const CONVERTIBLE_TEXT_PATTERNS = [
   /^[=+\-@]/, // formula: =1+1
   /^(?=.*\d)[\d\s.,:/()%$€£-]+(e[+-]?\d+|[ap]m| [ap])?$/i, // number, date or time: 007, 1-2, 1E3
-  new RegExp(`^(?=.*\\d)[\\d\\s./-]*${MONTH}[\\d\\s.,/-]*$`, 'i'), // date: Mar 1
+  new RegExp(`^(?=.*\\d)[\\d\\s./-]*${MONTH_NAME_PATTERN}[\\d\\s.,/-]*$`, 'i'), // date: Mar 1
   /^(true|false)$/i,
 ];
 
