@@ -43,17 +43,28 @@ describe.each([
   });
 });
 
-test.each([
-  ['charge', [/^Jan 2, 2027/]],
-  ['reading', [/^Cell 1,/, /^Edit reading/]],
-])('Undo restores an edited %s', async (_, controlNames) => {
-  const { storage } = await renderApp(buildActionCaseData());
-  await pressControls(...SET_DETAIL, ...controlNames);
-  await fillFields({ 'Cell 1': '1700' });
+describe.each([
+  ['Charge updated', [/^Jan 2, 2027/]],
+  ['Reading updated', [/^Cell 1,/, /^Edit reading/]],
+])('the toast "%s"', (message, controlNames) => {
+  let storage;
 
-  await pressControls('Save', 'Undo');
+  beforeEach(async () => {
+    ({ storage } = await renderApp(buildActionCaseData()));
+    await pressControls(...SET_DETAIL, ...controlNames);
+    await fillFields({ 'Cell 1': '1700' });
+    await pressControls('Save');
+  });
 
-  expect(storage.getSavedData()).toEqual(buildActionCaseData());
+  test('is announced', () => {
+    expect(listAnnouncements()).toContain(`${message}. Undo is available.`);
+  });
+
+  test('restores the earlier reading on Undo', async () => {
+    await pressControls('Undo');
+
+    expect(storage.getSavedData()).toEqual(buildActionCaseData());
+  });
 });
 
 test('an undo whose save fails says so', async () => {

@@ -155,6 +155,11 @@ describe('import refuses', () => {
     ],
     [
       'sets',
+      { color: 'mauve' },
+      'Set 3 has an invalid “color”: “mauve”. It needs one of red, orange, yellow, green, teal, blue, purple, pink, white, black.',
+    ],
+    [
+      'sets',
       { size: 'C' },
       'Set 3 has an invalid “size”: “C”. It needs one of AA, AAA.',
     ],
