@@ -78,28 +78,38 @@ test.each([
   );
 });
 
-test('time labels never overlap or leave the chart', () => {
+/** Calls `assertTicks(timeTicks, width)` for seeded random time spans and chart widths. */
+function checkTimeTicks(assertTicks) {
   const spanExponent = fc.nat(1250).map(value => value / 100);
   const property = fc.property(
     fc.nat(),
     spanExponent,
     fc.integer({ min: 240, max: 560 }),
     (offsetMs, exponent, width) => {
-      const { timeTicks } = computeGeometry(
-        [buildPoint(offsetMs), buildPoint(offsetMs + 10 ** exponent)],
-        width,
-      );
-      const edges = [
-        0,
-        ...timeTicks.flatMap(({ left, right }) => [left, right]),
-        width,
+      const points = [
+        buildPoint(offsetMs),
+        buildPoint(offsetMs + 10 ** exponent),
       ];
-
-      expect(edges).toEqual([...edges].sort((left, right) => left - right));
+      assertTicks(computeGeometry(points, width).timeTicks, width);
     },
   );
-
   fc.assert(property, { seed: 20270108, numRuns: 1000 });
+}
+
+test('time labels never overlap', () => {
+  checkTimeTicks(timeTicks => {
+    const edges = timeTicks.flatMap(({ left, right }) => [left, right]);
+
+    expect(edges).toEqual([...edges].sort((left, right) => left - right));
+  });
+});
+
+test('time labels stay inside the chart', () => {
+  checkTimeTicks((timeTicks, width) => {
+    expect(
+      timeTicks.filter(({ left, right }) => left < 0 || right > width),
+    ).toEqual([]);
+  });
 });
 
 test('findNearestIndex prefers the nearest x', () => {

@@ -19,15 +19,22 @@ function listControls(page) {
 for (const [stateName, scenario, ...steps] of STATES.filter(([name]) =>
   AUDITED_STATES.test(name),
 )) {
-  test(`every control of ${stateName} is a named touch target of at least 44 points`, async ({
-    page,
-  }) => {
-    await openApp(page, scenario);
-    await runSteps(page, steps);
-    await page.locator(CONTROL_SELECTOR).first().waitFor();
+  test.describe(`every control of ${stateName}`, () => {
+    let controls;
 
-    const controls = await listControls(page);
+    test.beforeEach(async ({ page }) => {
+      await openApp(page, scenario);
+      await runSteps(page, steps);
+      await page.locator(CONTROL_SELECTOR).first().waitFor();
+      controls = await listControls(page);
+    });
 
-    expect(controls.filter(({ name, size }) => !name || size < 44)).toEqual([]);
+    test('has an accessible name', () => {
+      expect(controls.filter(({ name }) => !name)).toEqual([]);
+    });
+
+    test('has a touch target of at least 44 points', () => {
+      expect(controls.filter(({ size }) => size < 44)).toEqual([]);
+    });
   });
 }

@@ -21,7 +21,7 @@ import {
 test('createSet adds a ready set', () => {
   const result = createSet(
     buildAppData({ sets: [] }),
-    buildSetFields({ label: ' B2 ' }),
+    buildSetFields(),
     buildCommandContext(),
   );
 
@@ -42,6 +42,16 @@ test('createSet adds a ready set', () => {
       updatedAt: CURRENT_TIME,
     },
   ]);
+});
+
+test('createSet trims the label', () => {
+  const result = createSet(
+    buildAppData({ sets: [] }),
+    buildSetFields({ label: ' B2 ' }),
+    buildCommandContext(),
+  );
+
+  expect(result.sets[0].label).toBe('B2');
 });
 
 test('createSet writes no StateLog entry', () => {

@@ -105,7 +105,7 @@ test('listCellReadings dates each reading by its charge', () => {
   ]);
 });
 
-test.each([
+describe.each([
   [
     'a new charge',
     { chargedAt: CURRENT_TIME, createdAt: CURRENT_TIME },
@@ -120,11 +120,18 @@ test.each([
   ],
   ['an edited charge', JUNE, 2, [2000, 2010, 2020, null]],
 ])(
-  'getChargePosition locates %s',
-  (_, draft, cycleNumber, previousMahByCell) => {
-    expect(getChargePosition(charges, draft, 4)).toEqual({
-      cycleNumber,
-      previousMahByCell,
+  'getChargePosition of %s',
+  (_, draft, expectedCycleNumber, expectedMahByCell) => {
+    test('gives its cycle number', () => {
+      expect(getChargePosition(charges, draft, 4).cycleNumber).toBe(
+        expectedCycleNumber,
+      );
+    });
+
+    test('gives the latest earlier reading of each cell', () => {
+      expect(getChargePosition(charges, draft, 4).previousMahByCell).toEqual(
+        expectedMahByCell,
+      );
     });
   },
 );
